@@ -1,0 +1,47 @@
+import { ceilToMinutes } from '../utils/duration';
+import { isCounterRunning } from './timeline/counters';
+
+/**
+ * Creates a countdown. Beside `limitKey`, `remainingMin`, `limitMin` and `dueAt`, each one has:
+ * - `countedFrom`: the start of the interval that it measures;
+ * - `clearsAt`: once no time remains, the instant at which resting from now clears the limit.
+ */
+export function createCountdown(limitKey, { limitMs, remainingMs }, fields) {
+  return {
+    limitKey,
+    limitMin: ceilToMinutes(limitMs),
+    remainingMin: ceilToMinutes(remainingMs),
+    remainingMs,
+    ...fields,
+  };
+}
+
+/**
+ * Creates the countdown of a driving or working-time `usage`. If the counter restarts, `reset` is
+ * `{ at, remainingMs }`: when it does so, and the time that then remains.
+ */
+export function createUsageCountdown(limitKey, { timeline, counter, usage, reset }, fields) {
+  const remainingMs = usage.limitMs - usage.usedMs;
+  const reachedAt = usage.exceededAt ?? timeline.now + remainingMs;
+  const dueAt = reset && reachedAt >= reset.at ? reset.at + reset.remainingMs : reachedAt;
+  return createCountdown(
+    limitKey,
+    { limitMs: usage.limitMs, remainingMs },
+    {
+      dueAt: isCounterRunning(timeline, counter) ? dueAt : null,
+      countedFrom: usage.start,
+      ...fields,
+    },
+  );
+}
+
+export function findCountdown({ countdowns }, limitKey) {
+  return countdowns.find((countdown) => countdown.limitKey === limitKey);
+}
+
+/** Lists the countdowns that the current mode will reach, soonest first, longest stop first. */
+export function listDueCountdowns({ countdowns }) {
+  return countdowns
+    .filter((countdown) => countdown.dueAt !== null)
+    .sort((first, second) => first.dueAt - second.dueAt || second.clearsAt - first.clearsAt);
+}

@@ -1,0 +1,3 @@
+export { evaluateRules } from './evaluateRules';
+export { findInfringements } from './findInfringements';
+export { planTrip } from './planner/planTrip';
