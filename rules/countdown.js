@@ -1,3 +1,4 @@
+import { findMinBy } from '../utils/array';
 import { ceilToMinutes } from '../utils/duration';
 import { isCounterRunning } from './timeline/counters';
 
@@ -44,4 +45,19 @@ export function listDueCountdowns({ countdowns }) {
   return countdowns
     .filter((countdown) => countdown.dueAt !== null)
     .sort((first, second) => first.dueAt - second.dueAt || second.clearsAt - first.clearsAt);
+}
+
+/**
+ * Returns the reached limit that needs the longest stop, or else the next limit. A passed 48 h
+ * average is skipped: it lasts for weeks and would hide every break.
+ */
+export function findMostUrgentCountdown(evaluation) {
+  const countdowns = listDueCountdowns(evaluation);
+  const reached = countdowns.filter(
+    ({ limitKey, dueAt }) => dueAt <= evaluation.now && limitKey !== 'averageWork',
+  );
+  return (
+    findMinBy(reached, ({ clearsAt }) => -clearsAt) ??
+    countdowns.find(({ dueAt }) => dueAt > evaluation.now)
+  );
 }

@@ -18,6 +18,8 @@ const RULES = {
   weeklyWork: { counter: WORK_COUNTER, limitMs: WEEKLY_WORK_LIMIT_MS, weekCount: 1 },
 };
 
+export const WEEKLY_TOTAL_KEYS = Object.keys(RULES);
+
 /** Measures the total of `limitKey` that ends with `week`. */
 export function measureWeeklyTotal(timeline, limitKey, week) {
   const { counter, limitMs, weekCount } = RULES[limitKey];
@@ -42,7 +44,7 @@ export function listWeeklyTotalCountdowns(timeline) {
 
 export function findWeeklyTotalInfringements(timeline) {
   const weeks = listFixedWeeks(timeline.profile, timeline.shifts[0].start, timeline.now);
-  return Object.keys(RULES).flatMap((limitKey) => {
+  return WEEKLY_TOTAL_KEYS.flatMap((limitKey) => {
     const activeWeeks = weeks.filter(
       (week) => sumCounterMs(timeline, RULES[limitKey].counter, week) > 0,
     );

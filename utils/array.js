@@ -31,3 +31,8 @@ export function sortBy(items, getKey) {
     return firstKey < secondKey ? -1 : 1;
   });
 }
+
+/** Returns `items` without `item` if it is present, otherwise with it appended. */
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -1,5 +1,5 @@
 // Arithmetic on `YYYY-MM-DD` dates. It runs in UTC, so the device zone cannot affect it.
-import { DAY_MS } from '../constants/time';
+import { DAY_MS, FRIDAY } from '../constants/time';
 import { memoize } from './memoize';
 
 const toEpochDay = memoize((date) => Date.parse(date) / DAY_MS);
@@ -32,4 +32,9 @@ export function getWeekStartDate(date, weekStartDay) {
 export function listDates(fromDate, toDate) {
   const length = countDaysBetween(fromDate, toDate) + 1;
   return Array.from({ length }, (_, index) => addDays(fromDate, index));
+}
+
+/** Reports whether `date` falls on Monday to Friday. */
+export function isWeekday(date) {
+  return getWeekday(date) <= FRIDAY;
 }

@@ -1,7 +1,7 @@
 // Display formats: British English, a 24-hour clock and `h:mm` durations.
 import { MONTH_ABBREVIATIONS, WEEKDAY_NAMES } from '../constants/time';
 import { countDaysBetween, getWeekday } from './calendarDate';
-import { getLocalDate, getMinuteOfDay } from './timeZone';
+import { getLocalDate, getMinuteOfDay, getUtcOffsetMs } from './timeZone';
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
@@ -76,4 +76,39 @@ export function formatZoneName(timeZone) {
 /** Formats a count with its noun: "1 entry" or "1,200 entries". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats "09:50–11:35", or "11:50–now" when `end` is null. */
+export function formatTimeRange({ start, end }, timeZone) {
+  return `${formatTime(start, timeZone)}–${end === null ? 'now' : formatTime(end, timeZone)}`;
+}
+
+/** Formats two `YYYY-MM-DD` dates as "17 Dec – 13 Jan". */
+export function formatDateRange(fromDate, toDate, formatEnd = formatDayAndMonth) {
+  return `${formatEnd(fromDate)} – ${formatEnd(toDate)}`;
+}
+
+/** Joins phrases as "a, b and c". */
+export function formatList(phrases) {
+  return phrases.length < 2
+    ? phrases.join('')
+    : `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns "London time" if the device's clock differs from the home zone's at `now`, else null. */
+export function formatZoneNote(timeZone, deviceTimeZone, now) {
+  const isSameOffset = getUtcOffsetMs(now, timeZone) === getUtcOffsetMs(now, deviceTimeZone);
+  return isSameOffset ? null : `${formatZoneName(timeZone)} time`;
+}
+
+/** Formats whole minutes for a screen reader, which would read "4:30" as a time of day. */
+export function formatSpokenDuration(durationMin) {
+  const minutes = formatCount(durationMin % 60, 'minute');
+  return durationMin < 60
+    ? minutes
+    : `${formatCount(Math.floor(durationMin / 60), 'hour')} ${minutes}`;
 }

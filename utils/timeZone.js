@@ -90,12 +90,7 @@ export function listLocalTimeInstants(date, minuteOfDay, timeZone) {
     .map((offsetMs) => wallClockMs - offsetMs);
 }
 
-/**
- * Converts a wall-clock time to an instant. A repeated time resolves to the occurrence nearest
- * `nearInstant`, by default the first. A skipped time returns null.
- */
-export function resolveLocalTime({ date, minuteOfDay, timeZone, nearInstant = 0 }) {
-  const instants = listLocalTimeInstants(date, minuteOfDay, timeZone);
-  instants.sort((a, b) => Math.abs(a - nearInstant) - Math.abs(b - nearInstant));
-  return instants[0] ?? null;
+/** Returns the first instant of a wall-clock time, or null if a DST transition skips it. */
+export function resolveLocalTime({ date, minuteOfDay, timeZone }) {
+  return listLocalTimeInstants(date, minuteOfDay, timeZone)[0] ?? null;
 }

@@ -22,6 +22,8 @@ import { measureWeeklyTotal } from '../weeklyTotals';
 import { getAverageWorkAt } from '../workingTime/averageWork';
 import { classifyRestSegment } from './restLabels';
 
+const SUMMARY_FIELDS = { [DRIVE]: 'driveMin', [WORK]: 'workMin', [AVAIL]: 'availMin' };
+
 export function getDayInterval(date, timeZone) {
   return { start: getDayStart(date, timeZone), end: getDayStart(addDays(date, 1), timeZone) };
 }
@@ -51,15 +53,13 @@ function listItems(timeline, ledger, entries, interval) {
   return [...otherItems, ...entryItems].sort((first, second) => first.start - second.start);
 }
 
-function sumDayTotals(items, summary, interval) {
-  const summaryMinutes = {
-    [DRIVE]: summary?.driveMin,
-    [WORK]: summary?.workMin,
-    [AVAIL]: summary?.availMin,
-  };
+/** Returns the completed minutes of each mode in `interval`, including those of `summaries`. */
+function sumModeTotals(items, summaries, interval) {
   const getTotalMin = (mode) => {
-    const totalMs = sumBy(items, (item) => (item.mode === mode ? getOverlapMs(item, interval) : 0));
-    return floorToMinutes(totalMs) + (summaryMinutes[mode] ?? 0);
+    const entryMs = sumBy(items, (item) => (item.mode === mode ? getOverlapMs(item, interval) : 0));
+    return (
+      floorToMinutes(entryMs) + sumBy(summaries, (summary) => summary[SUMMARY_FIELDS[mode]] ?? 0)
+    );
   };
   return Object.fromEntries(MODES.map((mode) => [mode, getTotalMin(mode)]));
 }
@@ -69,6 +69,10 @@ function listShifts({ shifts }) {
   return shifts
     .filter((shift) => shift.segments.some(isActivity))
     .map(({ start, rest }) => ({ start, end: rest && rest.mode !== UNTIMED ? rest.start : null }));
+}
+
+export function hasRecords(day) {
+  return day.leaveDay !== null || day.items.some(({ mode }) => mode !== GAP);
 }
 
 function describeWeek(timeline, week) {
@@ -108,7 +112,7 @@ export function describeLog(input) {
       ...interval,
       items: dayItems,
       summary,
-      totals: sumDayTotals(dayItems, summary, interval),
+      totals: sumModeTotals(dayItems, summary ? [summary] : [], interval),
       shifts: shifts.filter((shift) => isInDay(shift.start)),
       leaveDay: timeline.leaveDays.find((day) => day.date === date) ?? null,
       infringements: infringements.filter(({ occurredAt }) => isInDay(occurredAt)),
@@ -119,6 +123,8 @@ export function describeLog(input) {
   const weeklyRests = ledger ? listWeeklyRestRecords(ledger) : [];
   return {
     days,
+    totals: sumModeTotals(items, days.map((day) => day.summary).filter(Boolean), period),
+    isEmpty: !days.some(hasRecords),
     weeks: listFixedWeeks(profile, period.start, period.end - 1).map((week) =>
       describeWeek(timeline, week),
     ),

@@ -12,7 +12,7 @@ import { appendSegment } from './segment';
 import { findFirstShiftIndex, groupShifts } from './shifts';
 
 /** Returns the entries between `from` and `now`, without clipping the segment that spans `from`. */
-function sliceEntries(entries, from, now) {
+export function sliceEntries(entries, from, now) {
   let index = findPartitionIndex(entries, (entry) => (entry.end ?? Infinity) > from);
   while (
     index > 0 &&

@@ -1,9 +1,9 @@
 // Road Transport (Working Time) Regulations 2005, reg. 4(2): an average of 48 h a week over the
 // reference period, which leave must not lower.
 import { AVERAGE_WORK_LIMIT_MS } from '../../constants/limits';
-import { FRIDAY, MINUTE_MS } from '../../constants/time';
+import { MINUTE_MS } from '../../constants/time';
 import { findPartitionIndex, sumBy } from '../../utils/array';
-import { addDays, getWeekday, listDates } from '../../utils/calendarDate';
+import { addDays, isWeekday, listDates } from '../../utils/calendarDate';
 import { floorToMinutes } from '../../utils/duration';
 import { getLocalDate } from '../../utils/timeZone';
 import { createCountdown } from '../countdown';
@@ -20,7 +20,7 @@ function getAssumedWorkMs({ profile, firstRecordAt }, week, leaveDays) {
   if (firstRecordAt === null || firstRecordAt < week.start) return 0;
   const lastDate = addDays(getLocalDate(firstRecordAt, profile.timeZone), -1);
   const dates = listDates(week.startDate, lastDate).filter(
-    (date) => getWeekday(date) <= FRIDAY && !leaveDays.some((day) => day.date === date),
+    (date) => isWeekday(date) && !leaveDays.some((day) => day.date === date),
   );
   return dates.length * UNRECORDED_DAY_CREDIT_MS;
 }

@@ -1,0 +1,5 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export function openSqliteConnection() {
+  return openDatabaseAsync('hourhaul.db');
+}
