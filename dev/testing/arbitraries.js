@@ -2,8 +2,8 @@
 import * as fc from 'fast-check';
 
 import { AVAIL, DRIVE, REST, WORK } from '../../constants/modes';
-import { FRIDAY, MINUTE_MS } from '../../constants/time';
-import { addDays, getWeekday } from '../../utils/calendarDate';
+import { MINUTE_MS } from '../../constants/time';
+import { addDays, isWeekday } from '../../utils/calendarDate';
 import { formatDuration } from '../../utils/format';
 import { buildLeaveDays, buildRuleInput, buildSummary } from './buildRuleInput';
 
@@ -94,7 +94,7 @@ export const ruleInputArbitrary = fc
     const leave = buildLeaveDays(
       addDays(startDate, 15),
       addDays(startDate, 14 + leaveDayCount),
-    ).filter(({ date }) => getWeekday(date) <= FRIDAY);
+    ).filter(({ date }) => isWeekday(date));
     const input = buildRuleInput(activities, { start, profile, summaries, leave });
     const formatCounterexample = () =>
       JSON.stringify({

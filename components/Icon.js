@@ -1,0 +1,9 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { colors } from '../styles/colors';
+
+export const ICON_FONT = Ionicons.font;
+
+export default function Icon({ name, size = 20, color = colors.accent }) {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,111 @@
+import { LIMIT_LABELS, REST_TYPE_LABELS } from '../../constants/limitLabels';
+import { SPLIT_REST_FIRST_PART_MS } from '../../constants/limits';
+import { findCountdown } from '../../rules/countdown';
+import { colors } from '../../styles/colors';
+import { ceilToMinutes, floorToMinutes } from '../../utils/duration';
+import { formatDuration, formatDurationWithUnits } from '../../utils/format';
+import { getStateColor } from './countdownText';
+
+// These limits do not end the day's driving.
+const NON_FINAL_LIMIT_KEYS = ['continuousDriving', 'workBreak', 'averageWork'];
+
+/** Reports whether the open rest is, so far, a pause within a shift. */
+export function isOnBreak({ shiftStart, driveAvailableAt, currentModeStart }) {
+  return shiftStart !== null && driveAvailableAt - currentModeStart < SPLIT_REST_FIRST_PART_MS;
+}
+
+/** Returns "3:35 of driving is left today, using a 10h day" for a rest that ends at `resumeAt`. */
+function formatDrivingLeft(evaluation, resumeAt) {
+  const remainingMinutes = evaluation.countdowns
+    .filter(({ limitKey }) => !NON_FINAL_LIMIT_KEYS.includes(limitKey))
+    .map(({ latestStartAt, remainingMin }) =>
+      latestStartAt ? floorToMinutes(latestStartAt - resumeAt) : remainingMin,
+    );
+  const driveMin = Math.max(0, Math.min(...remainingMinutes));
+  const untilExtensionMin = findCountdown(evaluation, 'dailyDriving').untilExtensionMin ?? Infinity;
+  return `${formatDuration(driveMin)} of driving is left today${driveMin > untilExtensionMin ? ', using a 10h day' : ''}`;
+}
+
+function describeBreak(evaluation, breakEnd, formatInstant) {
+  const driveNowMin = Math.min(...evaluation.countdowns.map(({ remainingMin }) => remainingMin));
+  const isBreakDue = getStateColor(driveNowMin) !== undefined;
+  return {
+    title: `${isBreakDue ? 'Drive again' : 'Break done'} at ${formatInstant(breakEnd)}`,
+    body: `Then ${formatDrivingLeft(evaluation, breakEnd)}.`,
+  };
+}
+
+function describeRestText(evaluation, milestone, formatInstant) {
+  const { now, driveAvailableAt, blockingLimitKey } = evaluation;
+  if (milestone?.type === 'break') return describeBreak(evaluation, milestone.at, formatInstant);
+
+  const milestoneText =
+    milestone &&
+    `${REST_TYPE_LABELS[milestone.type]} of ${formatDurationWithUnits(milestone.durationMin)} is done at ${formatInstant(milestone.at)}.`;
+  if (driveAvailableAt > now) {
+    const reason = `Waiting for your ${LIMIT_LABELS[blockingLimitKey].subject.toLowerCase()} to clear.`;
+    return {
+      title: `Drive again at ${formatInstant(driveAvailableAt)}`,
+      body: milestoneText ?? reason,
+    };
+  }
+  return {
+    title: milestone ? 'You can drive now' : 'Fully rested',
+    body: milestoneText ?? `${formatDrivingLeft(evaluation, now)}.`,
+  };
+}
+
+function describeDomesticRest(evaluation, { hasStarted, clearsAt }, formatInstant) {
+  if (!hasStarted)
+    return {
+      targetAt: null,
+      title: 'Ready for a new day',
+      body: 'Your next 24-hour day starts with your first duty.',
+    };
+  const isBlocked = evaluation.driveAvailableAt > evaluation.now;
+  return {
+    targetAt: clearsAt,
+    title: `New day from ${formatInstant(clearsAt)}`,
+    body: isBlocked
+      ? 'No more driving until then.'
+      : `Until then, ${formatDrivingLeft(evaluation, evaluation.now)}.`,
+  };
+}
+
+/** While driving is unlawful, the ring counts to the instant at which it becomes lawful. */
+function describeEuropeanRest(evaluation, formatInstant) {
+  const { now, driveAvailableAt, restMilestones } = evaluation;
+  const next = restMilestones.find(({ at }) => at > now && at >= driveAvailableAt);
+  const isWaitingForReset =
+    driveAvailableAt > now && next?.type !== 'break' && next?.at !== driveAvailableAt;
+  const milestone = isWaitingForReset ? undefined : next;
+  return {
+    targetAt: isWaitingForReset ? driveAvailableAt : (milestone?.at ?? null),
+    ...describeRestText(evaluation, milestone, formatInstant),
+  };
+}
+
+/** Returns RingCard props for the open rest. */
+export function describeOpenRest(evaluation, formatInstant) {
+  const { now, currentModeStart } = evaluation;
+  const dailyDuty = findCountdown(evaluation, 'dailyDuty');
+  const { targetAt, ...text } = dailyDuty
+    ? describeDomesticRest(evaluation, dailyDuty, formatInstant)
+    : describeEuropeanRest(evaluation, formatInstant);
+
+  const elapsedMs = now - currentModeStart;
+  const ring =
+    targetAt === null
+      ? { valueMin: floorToMinutes(elapsedMs), valueCaption: 'rested', fraction: 1 }
+      : {
+          valueMin: ceilToMinutes(targetAt - now),
+          valueCaption: 'to go',
+          fraction: elapsedMs / (targetAt - currentModeStart),
+        };
+  return {
+    ...ring,
+    ...text,
+    color: colors.success,
+    overline: isOnBreak(evaluation) ? 'On a break' : 'Resting',
+  };
+}

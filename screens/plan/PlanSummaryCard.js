@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import HintText from '../../components/HintText';
+import IconBadge from '../../components/IconBadge';
+import Statistic from '../../components/Statistic';
+import { colors } from '../../styles/colors';
+import { layout, spacing } from '../../styles/layout';
+import { formatDuration } from '../../utils/format';
+import { formatFailureReason, formatMargin } from './planText';
+
+export default function PlanSummaryCard({ plan: { failure, arriveAt, margin }, formatInstant }) {
+  const headline = failure
+    ? `Runs out at ${formatInstant(failure.at)}: `
+    : `Home at ${formatInstant(arriveAt)}`;
+  return (
+    <Card tone="feature" style={styles.card} testID="plan-summary">
+      <View accessible style={[layout.row, styles.card]}>
+        <IconBadge
+          name={failure ? 'moon' : 'home'}
+          color={failure ? colors.accent : colors.success}
+        />
+        <View style={layout.fill}>
+          <AppText variant="headline">{headline}</AppText>
+          <HintText color={colors.featureText}>
+            {failure ? formatFailureReason(failure) : formatMargin(margin)}
+          </HintText>
+        </View>
+      </View>
+      {failure && (
+        <View style={layout.wrappingRow}>
+          <Statistic label="Rest needed" value={formatDuration(failure.requiredRestMin)} />
+          <Statistic label="Resume" value={formatInstant(failure.resumeAt)} />
+          <Statistic label="Home" value={formatInstant(arriveAt)} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});
