@@ -34,11 +34,7 @@ export default function Button({
     >
       {isBusy && <ActivityIndicator color={color} aria-hidden />}
       {icon && <Icon name={icon} color={color} />}
-      <AppText
-        variant="strong"
-        color={color}
-        style={[styles.label, variant === 'primary' && styles.primaryLabel]}
-      >
+      <AppText variant="strong" color={color} style={[styles.label, styles[`${variant}Label`]]}>
         {label}
       </AppText>
     </Touchable>
@@ -61,5 +57,6 @@ const styles = StyleSheet.create({
   destructive: outline,
   link: { paddingHorizontal: spacing.xs },
   label: { flexShrink: 1, textAlign: 'center' },
+  linkLabel: { fontSize: 15 },
   primaryLabel: { fontFamily: fonts.bold, fontSize: 17 },
 });

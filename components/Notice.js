@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.notice,
   },
   text: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '38%' },
+  action: { maxWidth: '40%' },
   dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

@@ -10,6 +10,13 @@ import ProgressRing from './ProgressRing';
 // The ring cannot grow, so longer values such as "143:00" use smaller type.
 const VALUE_FONT_SIZES = { 4: 40, 5: 32, 6: 27, 7: 23 };
 
+const SPACE_IN_DATE_PATTERN = /\b([A-Z][a-z]{2}(?= \d)|\d+(?= (?:[A-Z][a-z]{2}|h|min)\b)) /g;
+
+/** Prevents a line break inside "Thu 03:50", "Sun 31 Jan" or "11 h". */
+function insertNoBreakSpaces(text) {
+  return text.replace(SPACE_IN_DATE_PATTERN, '$1\u00A0');
+}
+
 /** The feature card: a duration in a ring beside a headline. It is red when `color` is danger. */
 export default function RingCard({
   valueMin,
@@ -44,9 +51,9 @@ export default function RingCard({
         <AppText variant="overline" color={softColor}>
           {overline}
         </AppText>
-        <AppText variant="headline">{title}</AppText>
+        <AppText variant="headline">{insertNoBreakSpaces(title)}</AppText>
         <AppText variant="detail" color={softColor} style={styles.body}>
-          {body}
+          {insertNoBreakSpaces(body)}
         </AppText>
       </View>
     </Card>
@@ -54,8 +61,13 @@ export default function RingCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  ring: { width: '39%', minWidth: 108, maxWidth: 140 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  ring: { width: '37%', minWidth: 108, maxWidth: 140 },
   text: { flex: 1, gap: 3 },
   body: { fontSize: 15, lineHeight: 20 },
 });

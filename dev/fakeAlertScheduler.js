@@ -24,7 +24,10 @@ export function createFakeAlertScheduler({
     delivered: [],
     ongoing: null,
   };
-  let nextId = 1;
+
+  function removePending(id) {
+    state.pending = state.pending.filter((notification) => notification.id !== id);
+  }
 
   const grantPermission = async (name) => {
     state.switches[name] ||= state.switches.shouldGrantRequests;
@@ -60,7 +63,8 @@ export function createFakeAlertScheduler({
         throw new Error('schedule failed because shouldThrow is true');
       if (!state.switches.notifications) return null;
 
-      const notification = { ...alert, id: `notification-${nextId++}` };
+      const notification = { ...alert, id: `${alert.limitKey}-${alert.fireAt}` };
+      removePending(notification.id);
       const delayMs = alert.fireAt - getCurrentTime();
       if (delayMs >= MIN_TRIGGER_DELAY_MS) {
         state.pending = sortBy([...state.pending, notification], ({ fireAt }) => fireAt).slice(
@@ -73,9 +77,7 @@ export function createFakeAlertScheduler({
       return notification.id;
     },
 
-    async cancel(id) {
-      state.pending = state.pending.filter((notification) => notification.id !== id);
-    },
+    cancel: async (id) => removePending(id),
 
     async cancelAll() {
       state.pending = [];

@@ -96,7 +96,9 @@ export default class AppDriver {
     await this.pressButtons('Use this date');
   }
 
-  async completeSetup({ ruleSet, lastButton = 'Start now' } = {}) {
+  /** Completes the first-run setup of a fresh install. */
+  async completeSetup({ time, ruleSet, lastButton = 'Start now' } = {}) {
+    await this.openFreshInstall(time);
     await this.pressButtons('I understand');
     if (ruleSet) await this.selectOption(new RegExp(`^${ruleSet}`));
     await this.pressButtons('Continue', 'Continue', 'Continue', lastButton);
@@ -115,9 +117,9 @@ export default class AppDriver {
     }
   }
 
-  /** Adds an entry from the Log. `start` and `end` are "YYYY-MM-DD hh:mm". */
+  /** Adds an entry and returns to the dashboard. `start` and `end` are "YYYY-MM-DD hh:mm". */
   async addEntry(mode, start, end) {
-    await this.pressButtons('Add entry');
+    await this.pressButtons('Log', 'Add entry');
     await this.selectOption(MODE_LABELS[mode]);
     for (const [label, [date, time]] of [
       ['Start', start.split(' ')],
@@ -127,6 +129,8 @@ export default class AppDriver {
       await this.fillFields({ [`${label} time`]: time });
     }
     await this.pressButtons('Save');
+    await this.getButton('Add entry').waitFor();
+    await this.pressButtons('Back');
   }
 
   async fillSheetDay(dayLabel, textsByLabel) {
@@ -156,11 +160,14 @@ export default class AppDriver {
       this.page.waitForEvent('filechooser'),
       this.pressButtons('Restore from backup'),
     ]);
-    await chooser.setFiles({
-      name: 'backup.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(text),
-    });
+    await chooser.setFiles(
+      {
+        name: 'backup.json',
+        mimeType: 'application/json',
+        buffer: Buffer.from(text),
+      },
+      { timeout: 0 },
+    );
   }
 
   /** Puts a finger on the strip of `date` at `time`. The result moves and lifts it. */

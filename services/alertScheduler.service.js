@@ -2,7 +2,6 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { createAndroidCountdown } from './androidCountdown.service';
-import { createRandomId } from './device.service';
 import {
   CHANNEL_IDS,
   createAndroidChannels,
@@ -45,7 +44,8 @@ async function setLiveOngoing(androidCountdown, text, deadline) {
 
 async function isAlarmChannelAudible() {
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_IDS.ALARM);
-  return channel.importance >= Notifications.AndroidImportance.DEFAULT;
+  // Android 7 has no channels.
+  return channel === null || channel.importance >= Notifications.AndroidImportance.DEFAULT;
 }
 
 /** Creates the AlertScheduler that uses the operating system's local notifications. */
@@ -66,8 +66,10 @@ export function createAlertScheduler() {
     async permissions() {
       await ensureChannels();
       // `granted` stays true when the user turns notifications off on Android. `status` does not.
-      const isGranted = (await Notifications.getPermissionsAsync()).status === 'granted';
-      if (!isAndroid) return { notifications: isGranted, exactAlarms: true };
+      const { status, ios } = await Notifications.getPermissionsAsync();
+      const isGranted = status === 'granted';
+      if (!isAndroid)
+        return { notifications: isGranted && ios.allowsSound !== false, exactAlarms: true };
       return {
         notifications: isGranted && (await isAlarmChannelAudible()),
         exactAlarms: await androidCountdown.hasExactAlarmPermission().catch(() => false),
@@ -84,12 +86,15 @@ export function createAlertScheduler() {
 
     requestExactAlarms: () => androidCountdown.openExactAlarmSettings(),
 
-    /** Expo sets an exact alarm whenever it is permitted, so `kind` needs no handling here. */
+    /**
+     * Scheduling the same `limitKey` and `fireAt` again replaces that alert. Expo sets an exact
+     * alarm whenever it is permitted, so `kind` needs no handling here.
+     */
     async schedule({ limitKey, fireAt, sound, title, body }) {
       await ensureChannels();
       if ((await Notifications.getPermissionsAsync()).status !== 'granted') return null;
       return postNotification({
-        identifier: `${limitKey}-${createRandomId()}`,
+        identifier: `${limitKey}-${fireAt}`,
         content: { title, body, ...SOUND_CONTENT[sound] },
         channelId: CHANNEL_IDS[sound],
         fireAt,
@@ -104,8 +109,8 @@ export function createAlertScheduler() {
     async setOngoing(text, deadline) {
       await ensureChannels();
       const isLive = isAndroid && (await setLiveOngoing(androidCountdown, text, deadline));
+      await clearStaticOngoing();
       if (text && !isLive) await showStaticOngoing(text, deadline);
-      else await clearStaticOngoing();
     },
   };
 }

@@ -5,41 +5,45 @@ const NOTIFICATION_ID = 'countdown';
 // The first notification's timeout would cancel a replacement that had the same id.
 const REPLACEMENT_ID = 'countdown-replacement';
 
-function createNotification(id, text, { countdownTo, timeoutMs }) {
-  return {
-    id,
-    ...text,
-    android: {
-      channelId: CHANNEL_IDS.ONGOING,
-      smallIcon: 'notification_icon',
-      ongoing: true,
-      autoCancel: false,
-      onlyAlertOnce: true,
-      ...(countdownTo && {
-        timestamp: countdownTo,
-        showChronometer: true,
-        chronometerDirection: 'down',
-      }),
-      ...(timeoutMs > 0 && { timeoutAfter: timeoutMs }),
-    },
-  };
-}
-
 export function createAndroidCountdown() {
   const {
     default: notifyKit,
     AlarmType,
     AndroidNotificationSetting,
+    AndroidVisibility,
     TriggerType,
   } = require('react-native-notify-kit');
   // The library requires a background handler. The countdown has no actions to handle.
   notifyKit.onBackgroundEvent(async () => {});
 
+  function createNotification(id, text, { countdownTo, timeoutMs }) {
+    return {
+      id,
+      ...text,
+      android: {
+        channelId: CHANNEL_IDS.ONGOING,
+        smallIcon: 'notification_icon',
+        visibility: AndroidVisibility.PUBLIC,
+        ongoing: true,
+        autoCancel: false,
+        onlyAlertOnce: true,
+        ...(countdownTo && {
+          timestamp: countdownTo,
+          showChronometer: true,
+          chronometerDirection: 'down',
+        }),
+        ...(timeoutMs > 0 && { timeoutAfter: timeoutMs }),
+      },
+    };
+  }
+
+  async function hasExactAlarmPermission() {
+    const settings = await notifyKit.getNotificationSettings();
+    return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+  }
+
   return {
-    async hasExactAlarmPermission() {
-      const settings = await notifyKit.getNotificationSettings();
-      return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
-    },
+    hasExactAlarmPermission,
 
     openExactAlarmSettings: () => notifyKit.openAlarmPermissionSettings(),
 
@@ -56,11 +60,13 @@ export function createAndroidCountdown() {
         countdownTo: deadline.nextAt,
         timeoutMs: deadline.clearAt && deadline.clearAt - deadline.at,
       });
-      // SET_EXACT waits for Doze to end, which leaves the Doze alarm quota to the audible alerts.
+      // Both alarm types wait for Doze to end, which leaves its alarm quota to the audible alerts.
       await notifyKit.createTriggerNotification(replacement, {
         type: TriggerType.TIMESTAMP,
         timestamp: deadline.at,
-        alarmManager: { type: AlarmType.SET_EXACT },
+        alarmManager: {
+          type: (await hasExactAlarmPermission()) ? AlarmType.SET_EXACT : AlarmType.SET,
+        },
       });
     },
   };

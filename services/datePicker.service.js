@@ -19,6 +19,7 @@ function InlineCalendar({ accentColor, ...options }) {
     <DateTimePicker
       {...getPickerProps(options)}
       display="inline"
+      style={{ alignSelf: 'center' }}
       locale="en-GB"
       themeVariant="dark"
       accentColor={accentColor}

@@ -50,6 +50,7 @@ export async function createAndroidChannels() {
   await Notifications.setNotificationChannelAsync(CHANNEL_IDS.DEFAULT, {
     name: 'Breaks and reminders',
     importance: AndroidImportance.HIGH,
+    enableVibrate: true,
   });
   await Notifications.setNotificationChannelAsync(CHANNEL_IDS.SILENT, {
     name: 'Silent notices',
@@ -58,6 +59,8 @@ export async function createAndroidChannels() {
   await Notifications.setNotificationChannelAsync(CHANNEL_IDS.ONGOING, {
     name: 'Countdown',
     ...silentOptions,
+    // Many phones leave notifications of low importance off the lock screen.
+    importance: AndroidImportance.DEFAULT,
   });
 }
 

@@ -72,6 +72,7 @@ export function createRestoreSlice({ set, get, services, enqueueWrite }) {
     restoreState: null,
 
     async pickBackup() {
+      get().closeRestore();
       try {
         await readBackup();
       } catch (error) {

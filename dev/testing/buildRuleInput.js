@@ -55,3 +55,14 @@ export function appendActivities(input, intervals) {
   }));
   return { ...input, entries: [...closedEntries, ...newEntries], now: intervals.at(-1).end };
 }
+
+/** Builds the `context` that the functions in rules/edits take. */
+export function buildEditContext(activities, options) {
+  let nextId = 1;
+  return { ...buildRuleInput(activities, options), createId: () => `new-${nextId++}` };
+}
+
+/** Returns the instant of a UTC time of day on the default log's first date. */
+export function getMondayInstant(time) {
+  return Date.parse(`2027-01-04T${time}Z`);
+}

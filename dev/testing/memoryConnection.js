@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 /**
  * An in-memory SQLite database with the part of expo-sqlite's async API that the app uses.
@@ -43,6 +43,6 @@ export async function createMemoryConnection(fileBytes) {
       }
     },
 
-    closeAsync: async () => database.close(),
+    close: () => database.close(),
   };
 }

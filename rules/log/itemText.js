@@ -11,7 +11,11 @@ export function getItemLabel(item) {
   if (item.mode === SUMMARY) return 'Day totals';
   if (item.mode === GAP)
     return getDurationMs(item) >= REDUCED_DAILY_REST_MS ? 'Assumed rest' : 'Not recorded';
-  return item.mode === REST ? REST_TYPE_LABELS[item.restType] : MODE_LABELS[item.mode];
+  if (item.mode !== REST) return MODE_LABELS[item.mode];
+
+  // An open rest of over 3 h usually goes on to become the daily rest.
+  const isUndecided = item.entry.end === null && item.restType === 'splitRestFirstPart';
+  return REST_TYPE_LABELS[isUndecided ? 'rest' : item.restType];
 }
 
 /** Returns what a WeeklyRestRecord owes: "Owes 9:00 by 31 Jan", "9:00 paid back" or "". */

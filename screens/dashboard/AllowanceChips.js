@@ -47,5 +47,5 @@ export default function AllowanceChips({ evaluation, profile }) {
 
 const styles = StyleSheet.create({
   // The chips' touch areas already include the vertical spacing.
-  chips: { marginVertical: -spacing.sm, columnGap: 5 },
+  chips: { marginVertical: -spacing.sm, columnGap: spacing.xs },
 });

@@ -1,5 +1,7 @@
+import HintText from '../../components/HintText';
 import Notice from '../../components/Notice';
 import { useAppState } from '../../context/AppContext';
+import { layout } from '../../styles/layout';
 import { formatZoneNote } from '../../utils/format';
 
 export default function ClockNotices() {
@@ -16,7 +18,11 @@ export default function ClockNotices() {
           text="Your phone’s clock is behind your last entry, so the countdowns have stopped. Correct the clock, or that entry in the Log."
         />
       )}
-      {zoneNote && <Notice icon="globe-outline" text={`All times are ${zoneNote}.`} />}
+      {zoneNote && (
+        <HintText variant="tag" style={layout.centeredText}>
+          All times are {zoneNote}
+        </HintText>
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { MODE_LABELS } from '../../constants/modes';
 import { HOUR_MS } from '../../constants/time';
 import { useActions, useNow, useProfile } from '../../context/AppContext';
 import { floorToMinutes } from '../../utils/duration';
-import { formatDuration, formatRelativeTime } from '../../utils/format';
+import { formatDurationWithUnits, formatRelativeTime } from '../../utils/format';
 import { getMinuteStart } from '../../utils/timeZone';
 
 // The suggested finish is a typical length after the start. The driver corrects it.
@@ -17,7 +17,7 @@ export default function LongEntryPrompt({ prompt: { entry }, onDismiss }) {
   const now = useNow();
   const { finishEntry } = useActions();
   const [isAnswering, setIsAnswering] = useState(false);
-  const duration = formatDuration(floorToMinutes((entry.end ?? now) - entry.start));
+  const duration = formatDurationWithUnits(floorToMinutes((entry.end ?? now) - entry.start));
   const description = `${MODE_LABELS[entry.mode]} ran for ${duration} from ${formatRelativeTime(entry.start, now, timeZone)}.`;
 
   return (

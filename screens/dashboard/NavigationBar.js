@@ -39,5 +39,5 @@ export default memo(NavigationBar);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.bar },
-  button: { flex: 1, alignItems: 'center', paddingVertical: 6 },
+  button: { flex: 1, alignItems: 'center', paddingTop: 6, paddingBottom: 2 },
 });

@@ -19,7 +19,7 @@ function describeIdleState(evaluation, profile) {
     fraction: remainingMin / limitMin,
     color: getStateColor(remainingMin) ?? colors.accent,
     overline: formatRuleSet(profile),
-    title: isInShift ? 'What are you doing now?' : 'Ready when you are',
+    title: isInShift ? 'What are you doing now?' : 'Ready to start',
     body: 'Tap a mode below to start the countdowns.',
   };
 }

@@ -16,7 +16,8 @@ export function formatRemaining(remainingMin, formatMinutes = formatDuration) {
   return remainingMin < 0 ? `${formatMinutes(-remainingMin)} over` : formatMinutes(remainingMin);
 }
 
-function formatRestDetail(countdown, formatInstant) {
+function formatRestDetail(countdown, now, timeZone) {
+  const formatInstant = (instant) => formatRelativeTime(instant, now, timeZone);
   const {
     limitKey,
     limitMin,
@@ -32,18 +33,14 @@ function formatRestDetail(countdown, formatInstant) {
     return `${requiredRestMin / 60}h, by ${formatInstant(latestStartAt)}${countdown.isAssumed ? ' · assumed' : ''}`;
   }
 
-  const regularStart = regularStartAt && `${formatInstant(regularStartAt)} for 11h`;
+  const regularStart = regularStartAt >= now && `${formatInstant(regularStartAt)} for 11h`;
   return [`by ${formatInstant(latestStartAt)}`, regularStart].filter(Boolean).join(' · ');
 }
 
 /** Returns the secondary text of a countdown row, such as "of 10:00 · 3:10 to 9h". */
 export function formatCountdownDetail(countdown, profile, now) {
   const { limitKey, limitMin, untilExtensionMin, remainingWithAvailabilityMin } = countdown;
-  if (countdown.latestStartAt) {
-    return formatRestDetail(countdown, (instant) =>
-      formatRelativeTime(instant, now, profile.timeZone),
-    );
-  }
+  if (countdown.latestStartAt) return formatRestDetail(countdown, now, profile.timeZone);
   if (limitKey === 'averageWork') return `${formatDuration(countdown.averageWorkMin)} so far`;
 
   const isWeeklyTotal = WEEKLY_TOTAL_KEYS.includes(limitKey);

@@ -9,6 +9,8 @@ import { getStateColor } from './countdownText';
 // These limits do not end the day's driving.
 const NON_FINAL_LIMIT_KEYS = ['continuousDriving', 'workBreak', 'averageWork'];
 
+const REGULAR_TYPES = { reducedDailyRest: 'dailyRest', reducedWeeklyRest: 'weeklyRest' };
+
 /** Reports whether the open rest is, so far, a pause within a shift. */
 export function isOnBreak({ shiftStart, driveAvailableAt, currentModeStart }) {
   return shiftStart !== null && driveAvailableAt - currentModeStart < SPLIT_REST_FIRST_PART_MS;
@@ -35,24 +37,35 @@ function describeBreak(evaluation, breakEnd, formatInstant) {
   };
 }
 
-function describeRestText(evaluation, milestone, formatInstant) {
-  const { now, driveAvailableAt, blockingLimitKey } = evaluation;
-  if (milestone?.type === 'break') return describeBreak(evaluation, milestone.at, formatInstant);
+function formatMilestone({ type, durationMin, at }, formatInstant) {
+  const length = formatDurationWithUnits(durationMin);
+  return type === 'compensation'
+    ? `Rest until ${formatInstant(at)} to pay back what you owe.`
+    : `Your ${length} ${REST_TYPE_LABELS[type].toLowerCase()} is done at ${formatInstant(at)}.`;
+}
 
-  const milestoneText =
-    milestone &&
-    `${REST_TYPE_LABELS[milestone.type]} of ${formatDurationWithUnits(milestone.durationMin)} is done at ${formatInstant(milestone.at)}.`;
+function formatWaitReason({ restMilestones, blockingLimitKey }, milestone, formatInstant) {
+  if (!milestone)
+    return `Waiting for your ${LIMIT_LABELS[blockingLimitKey].subject.toLowerCase()} to clear.`;
+  const summary = `That makes ${formatDurationWithUnits(milestone.durationMin)} of rest.`;
+  const regular = restMilestones.find(({ type }) => type === REGULAR_TYPES[milestone.type]);
+  return regular
+    ? `${summary} A full ${formatDurationWithUnits(regular.durationMin)} ends ${formatInstant(regular.at)}.`
+    : summary;
+}
+
+function describeRestText(evaluation, milestone, formatInstant) {
+  const { now, driveAvailableAt } = evaluation;
+  if (milestone?.type === 'break') return describeBreak(evaluation, milestone.at, formatInstant);
   if (driveAvailableAt > now) {
-    const reason = `Waiting for your ${LIMIT_LABELS[blockingLimitKey].subject.toLowerCase()} to clear.`;
     return {
       title: `Drive again at ${formatInstant(driveAvailableAt)}`,
-      body: milestoneText ?? reason,
+      body: formatWaitReason(evaluation, milestone, formatInstant),
     };
   }
-  return {
-    title: milestone ? 'You can drive now' : 'Fully rested',
-    body: milestoneText ?? `${formatDrivingLeft(evaluation, now)}.`,
-  };
+  if (milestone)
+    return { title: 'You can drive now', body: formatMilestone(milestone, formatInstant) };
+  return { title: 'Fully rested', body: `${formatDrivingLeft(evaluation, now)}.` };
 }
 
 function describeDomesticRest(evaluation, { hasStarted, clearsAt }, formatInstant) {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import DayStrip from '../../components/DayStrip';
 import { MINUTE_MS } from '../../constants/time';
@@ -15,12 +14,15 @@ import ZoomedStrip from './ZoomedStrip';
 const LONG_PRESS_MS = 350;
 const ZOOMED_POINTS_PER_MINUTE = 3;
 
+function getTargetInstant({ edge, touchX }, x) {
+  return getDraggedInstant(edge, Math.round((x - touchX) / ZOOMED_POINTS_PER_MINUTE));
+}
+
 /** A long press grabs the nearest entry edge and zooms in on it. A plain swipe still scrolls. */
 export default function DraggableDayStrip({ day, now }) {
   const { moveBoundary } = useActions();
   const [width, setWidth] = useState(0);
   const [drag, setDrag] = useState(null);
-  const grabbedEdge = useSharedValue(null);
   const getX = (instant) => getStripFraction(instant, day) * width;
 
   function grabEdge({ x }) {
@@ -30,30 +32,18 @@ export default function DraggableDayStrip({ day, now }) {
     // The edge keeps its position on screen while the scale changes around it.
     const msPerPoint = MINUTE_MS / ZOOMED_POINTS_PER_MINUTE;
     const start = edge.at - getX(edge.at) * msPerPoint;
-    grabbedEdge.set({ ...edge, touchX: x });
-    setDrag({
-      edgeAt: edge.at,
-      instant: edge.at,
-      interval: { start, end: start + width * msPerPoint },
-    });
-  }
-
-  function getTargetInstant(x) {
-    const edge = grabbedEdge.get();
-    return getDraggedInstant(edge, Math.round((x - edge.touchX) / ZOOMED_POINTS_PER_MINUTE));
+    const interval = { start, end: start + width * msPerPoint };
+    setDrag({ edge, touchX: x, instant: edge.at, interval });
   }
 
   function dragEdge({ x }) {
-    if (!grabbedEdge.get()) return;
-    const instant = getTargetInstant(x);
-    setDrag((current) => (current.instant === instant ? current : { ...current, instant }));
+    const instant = drag && getTargetInstant(drag, x);
+    if (drag && instant !== drag.instant) setDrag({ ...drag, instant });
   }
 
   function releaseEdge({ x }, isCompleted) {
-    const edge = grabbedEdge.get();
-    if (edge && isCompleted && getTargetInstant(x) !== edge.at)
-      moveBoundary(edge.at, getTargetInstant(x));
-    grabbedEdge.set(null);
+    const instant = drag && getTargetInstant(drag, x);
+    if (drag && isCompleted && instant !== drag.edge.at) moveBoundary(drag.edge.at, instant);
     setDrag(null);
   }
 
@@ -71,7 +61,15 @@ export default function DraggableDayStrip({ day, now }) {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <DayStrip day={day} markerInstants={drag ? [] : [now]} />
-        {drag && <ZoomedStrip items={day.items} width={width} {...drag} />}
+        {drag && (
+          <ZoomedStrip
+            items={day.items}
+            width={width}
+            interval={drag.interval}
+            edgeAt={drag.edge.at}
+            instant={drag.instant}
+          />
+        )}
       </View>
     </GestureDetector>
   );

@@ -44,14 +44,16 @@ export function useLogPages() {
   );
   const newest = useLog(newestFromDate, today);
 
-  // Each page holds the `records` that it was read for. It is stale once they change.
+  // A page is stale once the records change or a new week moves the page boundaries.
   const [olderPages, setOlderPages] = useState([]);
   const [olderPageCount, setOlderPageCount] = useState(0);
   const [hasOlderReadFailed, setHasOlderReadFailed] = useState(false);
   const pendingIndex =
     olderPages.length < olderPageCount
       ? olderPages.length
-      : olderPages.findLastIndex((page) => page.records !== records);
+      : olderPages.findLastIndex(
+          (page) => page.records !== records || page.newestFromDate !== newestFromDate,
+        );
 
   useEffect(() => {
     if (pendingIndex === -1 || hasOlderReadFailed) return;
@@ -60,7 +62,7 @@ export function useLogPages() {
       (log) =>
         setOlderPages((pages) => [
           ...pages.slice(0, pendingIndex),
-          { log, records },
+          { log, records, newestFromDate },
           ...pages.slice(pendingIndex + 1),
         ]),
       () => setHasOlderReadFailed(true),

@@ -33,7 +33,8 @@ export default function PermissionsStep() {
         />
       )}
       <HintText>
-        A silenced phone can mute alerts. Send yourself a test alert from Settings before you drive.
+        Silent mode, Do Not Disturb and a driving focus can mute alerts. Allow Hourhaul through
+        them, then send a test alert from Settings.
       </HintText>
     </>
   );

@@ -24,9 +24,7 @@ export default function WeekStep(props) {
         <ReferencePeriodRow {...props} />
         {!isDomestic(props.profile) && <NightWorkRow {...props} />}
       </RowGroup>
-      <HintText>
-        Your employer can tell you both. If you are not sure, leave them as they are.
-      </HintText>
+      <HintText>If you are not sure, ask your employer or leave these as they are.</HintText>
     </>
   );
 }

@@ -37,7 +37,7 @@ function formatRestDetail({
   if (compensationMin > 0) return `Pays ${formatDuration(compensationMin)} of compensation`;
   if (newDebt) return `You will owe ${formatDuration(newDebt.owedMin)}`;
   if (restType === 'reducedDailyRest')
-    return `${formatCount(remainingReducedRestCount, '9h rest')} left after this`;
+    return `${formatCount(remainingReducedRestCount, 'reduced rest')} left after this`;
   if (isContinuation) return 'Finish the one you are on';
   if (restType === 'breakSecondPart') return 'Completes your split break';
   return `For your ${getLimitName(limitKey)}`;

@@ -13,7 +13,7 @@ import { formatCount, formatDate, formatDuration } from '../../utils/format';
 import LeaveDialog from './LeaveDialog';
 
 const EXPLANATION =
-  'Holiday and sick days count towards your 48-hour average, so that time off does not lower it.';
+  'Mark holiday and sick days, so that time off does not lower your weekly average.';
 
 export default function LeaveScreen() {
   const records = useAppState((state) => state.records);

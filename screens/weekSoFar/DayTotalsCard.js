@@ -34,7 +34,15 @@ function renderPreview({ summary, error }) {
   return <ModeTotals totals={{ [DRIVE]: summary.driveMin, [WORK]: summary.workMin }} />;
 }
 
-export default function DayTotalsCard({ day, shift, isExpanded, errorField, onToggle, onChange }) {
+export default function DayTotalsCard({
+  day,
+  shift,
+  isExpanded,
+  errorField,
+  onToggle,
+  onChange,
+  onLayout,
+}) {
   const profile = useProfile();
   const isToday = useToday() === day.date;
   const getFieldProps = (field) => ({
@@ -45,7 +53,7 @@ export default function DayTotalsCard({ day, shift, isExpanded, errorField, onTo
   });
 
   return (
-    <Card style={[styles.card, isExpanded && styles.expanded]}>
+    <Card onLayout={onLayout} style={[styles.card, isExpanded && styles.expanded]}>
       <Touchable aria-expanded={isExpanded} onPress={onToggle} style={[layout.row, styles.heading]}>
         <AppText variant="strong" style={layout.fill}>
           {isToday ? 'Today' : formatDate(day.date)}

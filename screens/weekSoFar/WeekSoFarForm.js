@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Fragment, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,13 +40,31 @@ export default function WeekSoFarForm({ initialDate, onClose }) {
   const insets = useSafeAreaInsets();
   const { values, parsedForm, error, isSaving, changeValue, submitForm } = useWeekSoFarForm();
   const [expandedDate, setExpandedDate] = useState(initialDate);
+  const scrollRef = useRef(null);
+  const cardOffsets = useRef({});
   const findShift = (index) =>
     parsedForm.shifts.find(({ day }) => day.date === values.days[index].date);
   const getErrorField = (date) => (error?.date === date ? error.field : null);
 
+  // A card at the top of the list stays clear of the keyboard. A null date is the weekly rest.
+  const scrollToCard = (date) => scrollRef.current.scrollTo({ y: cardOffsets.current[date] ?? 0 });
+
+  function revealCard(date) {
+    setExpandedDate(date);
+    scrollToCard(date);
+  }
+
+  function recordCardOffset(date, { nativeEvent }) {
+    cardOffsets.current[date] = nativeEvent.layout.y - spacing.sm;
+    if (date === expandedDate) scrollToCard(date);
+  }
+
   function saveWeek() {
     Keyboard.dismiss();
-    submitForm((result) => (result.isSaved ? onClose() : setExpandedDate(result.error?.date)));
+    submitForm((result) => {
+      if (result.isSaved) onClose();
+      if (result.error) revealCard(result.error.date);
+    });
   }
 
   function renderDay(index) {
@@ -55,6 +73,7 @@ export default function WeekSoFarForm({ initialDate, onClose }) {
       <DayTotalsCard
         key={day.date}
         day={day}
+        onLayout={(event) => recordCardOffset(day.date, event)}
         shift={findShift(index)}
         isExpanded={day.date === expandedDate}
         errorField={getErrorField(day.date)}
@@ -80,6 +99,7 @@ export default function WeekSoFarForm({ initialDate, onClose }) {
       </View>
       <View style={layout.fill}>
         <BottomSheetScrollView
+          ref={scrollRef}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
         >
