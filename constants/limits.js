@@ -1,5 +1,5 @@
 // The value of every legal limit. The rule that applies each one cites its article.
-import { HOUR_MS, MINUTE_MS } from './time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 export const CONTINUOUS_DRIVING_LIMIT_MS = 270 * MINUTE_MS;
 export const FULL_BREAK_MS = 45 * MINUTE_MS;
@@ -15,6 +15,7 @@ export const FORTNIGHT_DRIVING_LIMIT_MS = 90 * HOUR_MS;
 export const REGULAR_DAILY_REST_MS = 11 * HOUR_MS;
 export const REDUCED_DAILY_REST_MS = 9 * HOUR_MS;
 export const SPLIT_REST_FIRST_PART_MS = 3 * HOUR_MS;
+export const MAX_SHIFT_MS = DAY_MS - REDUCED_DAILY_REST_MS;
 export const MAX_REDUCTION_COUNT = 3;
 
 export const REGULAR_WEEKLY_REST_MS = 45 * HOUR_MS;

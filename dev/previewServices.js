@@ -47,7 +47,10 @@ export function createPreviewServices() {
     },
 
     /** Simulates a phone that lies untouched for `durationMs` and is then picked up. */
-    advanceClock(durationMs) {
+    async advanceClock(durationMs) {
+      // A reschedule that is waiting for the database finishes before any time passes.
+      await database.open();
+      await new Promise((resolve) => setTimeout(resolve));
       shiftClock(durationMs);
       alertScheduler.advanceTo(getCurrentTime());
       simulateForeground();

@@ -17,21 +17,27 @@ export function createCountdown(limitKey, { limitMs, remainingMs }, fields) {
   };
 }
 
+function getDueFields(reachedAt, reset) {
+  if (!reset) return { dueAt: reachedAt };
+  const afterReset = { dueAt: reset.at + reset.remainingMs, clearsAt: reset.nextAt };
+  return reachedAt >= reset.at ? afterReset : { dueAt: reachedAt, recurrence: afterReset };
+}
+
 /**
  * Creates the countdown of a driving or working-time `usage`. If the counter restarts, `reset` is
- * `{ at, remainingMs }`: when it does so, and the time that then remains.
+ * `{ at, remainingMs, nextAt }`: when it does so, the time that then remains, and when it restarts
+ * again. If the limit is reached before the reset, `recurrence` describes reaching it afterwards.
  */
 export function createUsageCountdown(limitKey, { timeline, counter, usage, reset }, fields) {
   const remainingMs = usage.limitMs - usage.usedMs;
   const reachedAt = usage.exceededAt ?? timeline.now + remainingMs;
-  const dueAt = reset && reachedAt >= reset.at ? reset.at + reset.remainingMs : reachedAt;
   return createCountdown(
     limitKey,
     { limitMs: usage.limitMs, remainingMs },
     {
-      dueAt: isCounterRunning(timeline, counter) ? dueAt : null,
       countedFrom: usage.start,
       ...fields,
+      ...(isCounterRunning(timeline, counter) ? getDueFields(reachedAt, reset) : { dueAt: null }),
     },
   );
 }

@@ -3,11 +3,19 @@ import { findMinBy } from '../utils/array';
 import { evaluateLimits } from './evaluateLimits';
 import { extendTimeline } from './timeline/timeline';
 
+const BREAK_LIMIT_KEYS = ['continuousDriving', 'workBreak'];
+
 /** Lists the countdowns of a limit state that forbid driving. */
 export function listReachedLimits({ countdowns }) {
   return countdowns.filter(
     ({ remainingMs, restNeededMin }) => remainingMs <= 0 || restNeededMin > 0,
   );
+}
+
+/** Returns the driving left before a limit that no break clears. */
+export function getShiftDriveMin({ countdowns }) {
+  const shiftLimits = countdowns.filter(({ limitKey }) => !BREAK_LIMIT_KEYS.includes(limitKey));
+  return Math.max(0, Math.min(...shiftLimits.map(({ remainingMin }) => remainingMin)));
 }
 
 export function simulateMode({ timeline }, mode, end) {

@@ -1,4 +1,5 @@
 import { MAX_REDUCTION_COUNT } from '../constants/limits';
+import { MINUTE_MS } from '../constants/time';
 import { listDomesticCountdowns } from './domestic/domesticDay';
 import { getContinuousDrivingCountdown } from './driving/continuousDriving';
 import { getDailyDrivingCountdown } from './driving/dailyDriving';
@@ -28,6 +29,16 @@ function evaluateDomesticLimits(timeline) {
   };
 }
 
+/** A break or daily rest that would run past the weekly deadline has to be the weekly rest. */
+function applyWeeklyRestDue(countdown, weeklyRest, now) {
+  const { dueAt, requiredRestMin } = countdown;
+  if (dueAt === null || !requiredRestMin) return countdown;
+  const restEnd = Math.max(dueAt, now) + requiredRestMin * MINUTE_MS;
+  return restEnd < weeklyRest.latestStartAt
+    ? countdown
+    : { ...countdown, requiredRestMin: weeklyRest.requiredRestMin };
+}
+
 function evaluateEuropeanLimits(timeline) {
   const ledger = buildRestLedger(timeline);
   const requiredRestMs = getRequiredDailyRestMs(getActiveRecord(ledger));
@@ -50,7 +61,9 @@ function evaluateEuropeanLimits(timeline) {
   return {
     timeline,
     ledger,
-    countdowns: countdowns.filter(Boolean),
+    countdowns: countdowns
+      .filter(Boolean)
+      .map((countdown) => applyWeeklyRestDue(countdown, weeklyRest, timeline.now)),
     remainingExtensionCount: dailyDriving.remainingExtensionCount,
     remainingReducedRestCount: Math.max(
       0,

@@ -1,5 +1,5 @@
 import { sortBy } from '../utils/array';
-import { simulateRequiredRest } from './driveAvailability';
+import { getShiftDriveMin, simulateRequiredRest } from './driveAvailability';
 import { evaluateLimits } from './evaluateLimits';
 import { listWeeklyRestRecords } from './rest/compensation';
 import { listCurrentReductions } from './rest/dailyRest';
@@ -36,6 +36,7 @@ export function evaluateRules(input) {
     countdowns: sortBy([...countdowns, averageWork], ({ remainingMin }) => remainingMin),
     averageWorkMin: averageWork.averageWorkMin,
     driveAvailableAt: requiredRest.state.timeline.now,
+    shiftDriveMin: getShiftDriveMin(state),
     blockingLimitKey: requiredRest.awaitedLimits.at(-1)?.limitKey ?? null,
     restMilestones: listRestMilestones(state),
     reducedRests: ledger ? listReducedRests(state) : [],

@@ -58,7 +58,7 @@ test.each([
   ['a break', 'D2:00 R0:10', 'break 0:45, reducedDailyRest 9:00, dailyRest 11:00'],
   [
     'a second part',
-    'D1:00 R0:15 D1:00 R0:40',
+    'D1:00 R0:15 D1:00 R0:20',
     'break 0:30, reducedDailyRest 9:00, dailyRest 11:00',
   ],
   ['a break from other work', 'W5:00 R0:10', 'break 0:30, reducedDailyRest 9:00, dailyRest 11:00'],
@@ -81,4 +81,12 @@ test.each([
     .map(({ type, durationMin }) => `${type} ${formatDuration(durationMin)}`);
 
   expect(milestones.join(', ')).toBe(expected);
+});
+
+test('the driving left after a break allows for midnight drawing nearer', () => {
+  const input = buildRuleInput('W4:00 R0:45 W2:00 D3:45 R0:01', { start: '2027-01-05T12:00Z' });
+
+  expect(
+    evaluateRules(input).restMilestones.find(({ durationMin }) => durationMin === 45).shiftDriveMin,
+  ).toBe(45);
 });

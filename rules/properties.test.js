@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { evaluateRules, findInfringements } from '.';
 import { DRIVE, REST } from '../constants/modes';
-import { MINUTE_MS } from '../constants/time';
+import { DAY_MS, MINUTE_MS } from '../constants/time';
 import { generateEntries } from '../dev/generateLog';
 import { assertProperty, ruleInputArbitrary } from '../dev/testing/arbitraries';
 import { appendActivities, buildProfile } from '../dev/testing/buildRuleInput';
@@ -44,8 +44,11 @@ test('a countdown is 0 at its dueAt', () => {
     // Passing the weekly deadline can turn an optional rest into the weekly rest, which restores
     // the reductions and so postpones the daily deadline.
     const weeklyDueAt = findCountdown(result, 'weeklyRest')?.dueAt;
+    // The shift of a day summary ends after 24 h, which no dueAt anticipates.
+    const summaryShiftLimit = input.summaries.at(-1)?.restEndAt + DAY_MS;
     for (const { limitKey, dueAt } of result.countdowns) {
       if (dueAt === null || dueAt < input.now) continue;
+      if (input.now <= summaryShiftLimit && summaryShiftLimit < dueAt) continue;
       if (limitKey === 'dailyRest' && input.now <= weeklyDueAt && weeklyDueAt < dueAt) continue;
       expect(getCountdown({ ...input, now: dueAt }, limitKey)).toMatchObject({
         limitKey,

@@ -7,9 +7,11 @@ import {
   REGULAR_WEEKLY_REST_MS,
 } from '../constants/limits';
 import { REST } from '../constants/modes';
-import { sortBy } from '../utils/array';
+import { DEFAULT_ALERT_LEAD_MINUTES } from '../constants/profile';
+import { MINUTE_MS } from '../constants/time';
+import { sortBy, sumBy } from '../utils/array';
 import { ceilToMinutes } from '../utils/duration';
-import { listReachedLimits, simulateMode } from './driveAvailability';
+import { getShiftDriveMin, listReachedLimits, simulateMode } from './driveAvailability';
 import { getContinuousDrivingCountdown } from './driving/continuousDriving';
 import { getRequiredDailyRestMs } from './rest/dailyRest';
 import { getActiveRecord, getDailyBaseMs } from './rest/restLedger';
@@ -17,18 +19,38 @@ import { getDueAtRestStart } from './rest/weeklyRest';
 import { extendTimeline } from './timeline/timeline';
 import { getWorkBreakCountdown } from './workingTime/workBreak';
 
-/** A driving break also satisfies the working-time break, so it takes precedence. */
-function listBreakLengths(state) {
-  const { timeline } = state;
+/**
+ * A driving break also satisfies the working-time break. The shorter working-time break is listed
+ * only when that was the limit about to run out.
+ */
+function listBreakEnds({ timeline }) {
   const timelineAtRestStart = extendTimeline(timeline, REST, timeline.restStart);
   if (timelineAtRestStart.currentShift.workMs === 0) return [];
 
   const driving = getContinuousDrivingCountdown(timelineAtRestStart);
-  const hasDriven = driving.remainingMs < CONTINUOUS_DRIVING_LIMIT_MS;
-  const { clearsAt } = hasDriven ? driving : getWorkBreakCountdown(timelineAtRestStart);
-  const isDrivingBlocked =
-    clearsAt > timeline.now && listReachedLimits(simulateMode(state, REST, clearsAt)).length > 0;
-  return isDrivingBlocked ? [] : [{ type: 'break', durationMs: clearsAt - timeline.restStart }];
+  const work = getWorkBreakCountdown(timelineAtRestStart);
+  if (driving.remainingMs === CONTINUOUS_DRIVING_LIMIT_MS) return [work.clearsAt];
+
+  const leadMin = Math.max(...(timeline.profile.alertLeadMinutes ?? DEFAULT_ALERT_LEAD_MINUTES));
+  const isOnlyWorkBreakDue = work.remainingMin <= leadMin && driving.remainingMin > leadMin;
+  return isOnlyWorkBreakDue && work.clearsAt < driving.clearsAt
+    ? [work.clearsAt, driving.clearsAt]
+    : [driving.clearsAt];
+}
+
+/** `driveMin` is the driving possible until the next stop, `shiftDriveMin` until the shift's end. */
+function listBreakLengths(state) {
+  const { now, restStart } = state.timeline;
+  return listBreakEnds(state)
+    .filter((end) => end > now)
+    .map((end) => simulateMode(state, REST, end))
+    .filter((endState) => listReachedLimits(endState).length === 0)
+    .map((endState) => ({
+      type: 'break',
+      durationMs: endState.timeline.now - restStart,
+      driveMin: Math.min(...endState.countdowns.map(({ remainingMin }) => remainingMin)),
+      shiftDriveMin: getShiftDriveMin(endState),
+    }));
 }
 
 function listDailyRestLengths(record) {
@@ -50,21 +72,36 @@ function listWeeklyRestLengths(weeklyRestDue) {
   ].filter(({ durationMs }) => durationMs >= weeklyRestDue.requiredMs);
 }
 
-/** A rest pays on the daily base only if it ends before the weekly rest falls due. */
-function listCompensationLengths({ timeline, ledger }, record, weeklyRestDue) {
-  const dailyBaseMs = getDailyBaseMs(record.periods.at(-1));
-  const maxDailyMs = Math.min(weeklyRestDue.at - timeline.restStart, REGULAR_WEEKLY_REST_MS);
-  const durationsMs = [];
-  let totalOwedMs = 0;
-  for (const debt of ledger.settled.unpaidDebts.filter(({ isWaived }) => !isWaived)) {
-    totalOwedMs += debt.owedMs;
-    if (dailyBaseMs + totalOwedMs < maxDailyMs) durationsMs.push(dailyBaseMs + totalOwedMs);
-    durationsMs.push(REGULAR_WEEKLY_REST_MS + totalOwedMs);
-  }
-  return durationsMs.map((durationMs) => ({ type: 'compensation', durationMs }));
+/** Reports whether the open rest pays `debt` if it ends at `end`, and in time if that is possible. */
+function isDebtPaidAt(state, debt, end) {
+  const { compensationDebts } = simulateMode(state, REST, end);
+  const projected = compensationDebts.find(
+    ({ reducedRest }) => reducedRest.start === debt.reducedRest.start,
+  );
+  return Boolean(projected?.isCoveredByOpenRest) && projected.isOverdue === debt.isOverdue;
 }
 
-/** Lists `{ type, at, durationMin }` for the open rest in order, including those already passed. */
+/** A rest that pays on the daily base stops doing so at `validUntil`, as it becomes a weekly rest. */
+function listCompensationLengths(state, record, weeklyRestDue) {
+  const { now, restStart } = state.timeline;
+  const validUntil = Math.min(weeklyRestDue.at, restStart + REGULAR_WEEKLY_REST_MS);
+  return state.compensationDebts.flatMap((debt, index, debts) => {
+    const owedMs = sumBy(debts.slice(0, index + 1), ({ owedMin }) => owedMin) * MINUTE_MS;
+    return [
+      {
+        type: 'compensation',
+        durationMs: getDailyBaseMs(record.periods.at(-1)) + owedMs,
+        validUntil,
+      },
+      { type: 'compensation', durationMs: REGULAR_WEEKLY_REST_MS + owedMs, validUntil: null },
+    ].filter((length) => {
+      const end = restStart + length.durationMs;
+      return end > now && end < (length.validUntil ?? Infinity) && isDebtPaidAt(state, debt, end);
+    });
+  });
+}
+
+/** Lists `{ type, at, durationMin, ... }` for each length that the open rest has yet to reach. */
 export function listRestMilestones(state) {
   const { timeline, ledger } = state;
   if (!timeline.openRest || !ledger) return [];
@@ -73,13 +110,17 @@ export function listRestMilestones(state) {
   const weeklyRestDue = getDueAtRestStart(timeline, ledger);
   const lengths = [
     ...listBreakLengths(state),
-    ...listDailyRestLengths(record),
+    ...listDailyRestLengths(record).filter(
+      ({ durationMs }) => timeline.restStart + durationMs < weeklyRestDue.at,
+    ),
     ...listWeeklyRestLengths(weeklyRestDue),
     ...listCompensationLengths(state, record, weeklyRestDue),
   ];
-  return sortBy(lengths, ({ durationMs }) => durationMs).map(({ type, durationMs }) => ({
-    type,
-    at: timeline.restStart + durationMs,
-    durationMin: ceilToMinutes(durationMs),
-  }));
+  return sortBy(lengths, ({ durationMs }) => durationMs)
+    .map(({ durationMs, ...fields }) => ({
+      ...fields,
+      at: timeline.restStart + durationMs,
+      durationMin: ceilToMinutes(durationMs),
+    }))
+    .filter(({ at }) => at > timeline.now);
 }

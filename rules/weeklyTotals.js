@@ -29,11 +29,12 @@ export function measureWeeklyTotal(timeline, limitKey, week) {
 
 export function listWeeklyTotalCountdowns(timeline) {
   const week = getFixedWeek(timeline.profile, timeline.now);
+  const nextWeek = getFixedWeek(timeline.profile, week.end);
   return Object.entries(RULES).map(([limitKey, { counter, limitMs, weekCount }]) => {
     const projectedWeekMs = sumCounterMs(timeline, counter, week) + week.end - timeline.now;
     const carriedMs = weekCount > 1 ? projectedWeekMs : 0;
     const usage = measureWeeklyTotal(timeline, limitKey, week);
-    const reset = { at: week.end, remainingMs: limitMs - carriedMs };
+    const reset = { at: week.end, remainingMs: limitMs - carriedMs, nextAt: nextWeek.end };
     return createUsageCountdown(
       limitKey,
       { timeline, counter, usage, reset },

@@ -60,6 +60,9 @@ function createAllowanceWarning(
 /** Lists the warnings of every limit that the current mode reaches, past ones too, in order. */
 export function listLimitWarnings(evaluation, leadMinutes, createFormatter) {
   const limitWarnings = listDueCountdowns(evaluation)
+    .flatMap((countdown) =>
+      countdown.recurrence ? [countdown, { ...countdown, ...countdown.recurrence }] : [countdown],
+    )
     .filter(({ dueAt }) => dueAt <= evaluation.now + HORIZON_MS)
     .flatMap((countdown) =>
       [...leadMinutes, 0].map((leadMin) =>

@@ -43,7 +43,10 @@ function groupWarnings(warnings, shiftEndWarning) {
 
 /** Creates one alert that leads with the soonest of `warnings` and names the other limits. */
 function mergeWarnings(warnings, fireAt) {
-  const sortedWarnings = sortBy(warnings, ({ dueAt }) => dueAt);
+  // A passed 48 h average lasts for weeks and must not displace a break.
+  const sortedWarnings = sortBy(warnings, ({ limitKey, dueAt }) =>
+    limitKey === 'averageWork' ? Infinity : dueAt,
+  );
   const texts = sortedWarnings.map((warning) => warning.describe(fireAt));
   const [title, ...otherTitles] = new Set(texts.map((text) => text.title));
   return {

@@ -174,3 +174,50 @@ describe('the ongoing notification', () => {
     expect(planFromLog('D1:00 R45:00').ongoing.text).toBeNull();
   });
 });
+
+describe('when the weekly rest falls due overnight', () => {
+  const FIVE_DAYS = '5x(D4:00 R1:00 D3:00 R18:00)';
+
+  test('the daily rest alarm asks for the weekly length', () => {
+    expect(findAlert('5x(D4:00 R1:00 D3:00 R17:00) A1:00', 'Daily rest due in 15 min').body).toBe(
+      'Stop by 02:00 and take 24 h.',
+    );
+  });
+
+  test('no notice says that a daily rest is complete', () => {
+    expect(listAlertLines(`${FIVE_DAYS} D4:00 R1:00 D3:00 R0:00`).join()).not.toMatch(
+      /daily rest/i,
+    );
+  });
+});
+
+test('a GB tap just before the day ends also covers the limit of the next day', () => {
+  expect(listAlertLines('D9:50 R13:40 D0:00', { profile: { ruleSet: 'GB' } })).toContain(
+    '15:45 Daily driving limit in 15 min',
+  );
+});
+
+test('a passed 48 h average does not displace a break in an immediate alert', () => {
+  const options = { start: '2027-04-26T06:00Z', isActivityChange: true };
+
+  expect(planFromLog('5x(W5:00 R0:45 W5:00 R13:15) D4:20', options).alerts[0].title).toBe(
+    'Break due in 10 min',
+  );
+});
+
+test('a working-time break that was due is complete after 30 minutes', () => {
+  expect(findAlert('W5:00 D1:00 R0:00', 'Break complete')).toMatchObject({
+    fireAt: getMondayInstant('12:30'),
+    body: 'You have had 30 min. You can drive for 3 h.',
+  });
+});
+
+test('no notice announces compensation that would be paid after its deadline', () => {
+  const log = `A13:00 R42:00 3x(4x(A13:00 R11:00) A13:00 R45:00) A13:00 R11:00 A13:00 R0:00`;
+
+  const { alerts } = planFromLog(log, { start: '2027-01-07T06:00Z' });
+
+  expect(alerts.filter(({ limitKey }) => limitKey === 'compensationComplete')).toMatchObject([
+    { body: expect.stringMatching(/^You have had 12 h\. It pays what you owe if it ends before/) },
+  ]);
+});

@@ -4,10 +4,13 @@ import { REST } from '../../constants/modes';
 import { DAY_MS, SECOND_MS } from '../../constants/time';
 import { formatDuration, formatDurationWithUnits } from '../../utils/format';
 
-function createMilestoneNotice({ type, at, durationMin }, evaluation, createFormatter) {
+function createMilestoneNotice(milestone, evaluation, createFormatter) {
+  const { type, at, durationMin, driveMin, validUntil } = milestone;
   const isBreak = type === 'break';
   const sentences = [`You have had ${formatDurationWithUnits(durationMin)}.`];
-  if (isBreak) sentences.push('You can drive again.');
+  if (isBreak) sentences.push(`You can drive for ${formatDurationWithUnits(driveMin)}.`);
+  if (validUntil)
+    sentences.push(`It pays what you owe if it ends before ${createFormatter(at)(validUntil)}.`);
   if (at < evaluation.driveAvailableAt) {
     sentences.push(`No driving until ${createFormatter(at)(evaluation.driveAvailableAt)}.`);
   }

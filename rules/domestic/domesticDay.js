@@ -8,6 +8,7 @@ import { ceilToMinutes, getOverlapMs } from '../../utils/duration';
 import { createUsageCountdown } from '../countdown';
 import { listUsageInfringements } from '../infringement';
 import { DRIVE_COUNTER, measureUsage, WORK_COUNTER } from '../timeline/counters';
+import { getLatestActivityEnd } from '../timeline/segment';
 
 const createDay = (start) => ({ start, end: start + DAY_MS });
 
@@ -15,10 +16,12 @@ const createDay = (start) => ({ start, end: start + DAY_MS });
 function listDays({ segments, historyIndex }) {
   const days = [];
   let dayEnd = -Infinity;
-  segments.slice(historyIndex).forEach((segment) => {
-    while (segment.workMs > 0 && segment.end > dayEnd) {
-      days.push(createDay(Math.max(segment.start, dayEnd)));
-      dayEnd = days.at(-1).end;
+  segments.slice(historyIndex).forEach((segment, index, history) => {
+    while (segment.workMs > 0 && getLatestActivityEnd(segment, history[index + 1]) > dayEnd) {
+      const day = createDay(Math.max(segment.start, dayEnd));
+      // All the hours of a summary count in a day that can hold any of them.
+      days.push(segment.summary ? { ...day, start: segment.start } : day);
+      dayEnd = day.end;
     }
   });
   return days;
@@ -47,7 +50,12 @@ export function listDomesticCountdowns(timeline) {
   const createDayCountdown = (limitKey, counter, usage, fields) =>
     createUsageCountdown(
       limitKey,
-      { timeline, counter, usage, reset: { at: day.end, remainingMs: usage.limitMs } },
+      {
+        timeline,
+        counter,
+        usage,
+        reset: { at: day.end, remainingMs: usage.limitMs, nextAt: day.end + DAY_MS },
+      },
       { clearsAt: day.end, hasStarted, ...fields },
     );
 

@@ -1,6 +1,7 @@
-import { buildRuleInput } from '../../dev/testing/buildRuleInput';
+import { buildRuleInput, buildSummary } from '../../dev/testing/buildRuleInput';
 import {
   countInfringements,
+  formatInstant,
   getCountdown,
   getDueAt,
   getRemainingTime,
@@ -63,4 +64,20 @@ test('hours before a change of rule set produce no infringement', () => {
   const profile = { ruleSetChangedAt: Date.parse('2027-01-04T20:00Z') };
 
   expect(findInfringements(buildRuleInput('D9:00 R15:00 D1:00', { profile }))).toEqual([]);
+});
+
+test('a limit reached in the next day clears at the end of that day', () => {
+  const { clearsAt } = getCountdown(buildRuleInput('D2:00 R21:00 D0:00', GB), 'dailyDriving');
+
+  expect(formatInstant(clearsAt)).toBe('2027-01-06T06:00Z');
+});
+
+test('a summary in progress when a day ends counts in the next day', () => {
+  const summaries = [
+    buildSummary('2027-01-04', { restEnd: '10:00', driveMin: 240 }),
+    buildSummary('2027-01-05', { driveMin: 210 }),
+  ];
+  const input = buildRuleInput('D0:00', { ...GB, summaries, start: '2027-01-05T13:00Z' });
+
+  expect(getRemainingTime(input, 'dailyDriving')).toBe('6:30');
 });

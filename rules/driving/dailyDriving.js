@@ -5,7 +5,7 @@ import {
   MAX_EXTENSION_COUNT,
 } from '../../constants/limits';
 import { ceilToMinutes, floorToMinutes } from '../../utils/duration';
-import { createUsageCountdown } from '../countdown';
+import { createCountdown } from '../countdown';
 import { listUsageInfringements } from '../infringement';
 import {
   DRIVE_COUNTER,
@@ -50,24 +50,22 @@ export function getDailyDrivingCountdown(timeline, requiredRestMs) {
     getLimitMs(profile, ownExtension ?? { shift, usedAt }, earlierExtensions);
 
   const limitMs = getLimitAt(now);
-  const nextWeekLimitMs = getLimitAt(week.end);
-  const isRaisedNextWeek = nextWeekLimitMs > limitMs;
-  const reset = isRaisedNextWeek
-    ? { at: week.end, remainingMs: nextWeekLimitMs - shift.driveMs - (week.end - now) }
-    : null;
+  const isRaisedNextWeek = getLimitAt(week.end) > limitMs;
 
   const untilExtensionMs = DAILY_DRIVING_LIMIT_MS - shift.driveMs;
-  const isExtensionAhead =
-    !ownExtension && getLimitAt(now + untilExtensionMs) > DAILY_DRIVING_LIMIT_MS;
+  const projectedLimitMs = getLimitAt(now + untilExtensionMs);
+  const isExtensionAhead = !ownExtension && projectedLimitMs > DAILY_DRIVING_LIMIT_MS;
   const isDriving = isCounterRunning(timeline, DRIVE_COUNTER);
   const weekExtensions = extensions.filter(({ usedAt }) => usedAt >= week.start);
   const restEnd = timeline.restStart + requiredRestMs;
   const usage = measureUsage(timeline, DRIVE_COUNTER, getShiftInterval(shift), limitMs);
 
-  return createUsageCountdown(
+  return createCountdown(
     'dailyDriving',
-    { timeline, counter: DRIVE_COUNTER, usage, reset },
+    { limitMs, remainingMs: limitMs - usage.usedMs },
     {
+      dueAt: isDriving ? (usage.exceededAt ?? now + projectedLimitMs - usage.usedMs) : null,
+      countedFrom: shift.start,
       clearsAt: isRaisedNextWeek ? Math.min(restEnd, week.end) : restEnd,
       requiredRestMin: ceilToMinutes(requiredRestMs),
       isExtended: Boolean(ownExtension),

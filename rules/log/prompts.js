@@ -1,4 +1,5 @@
 // Questions that the dashboard asks when the log looks incomplete.
+import { REDUCED_DAILY_REST_MS } from '../../constants/limits';
 import { DRIVE, REST } from '../../constants/modes';
 import { DAY_MS, HOUR_MS } from '../../constants/time';
 import { findPartitionIndex } from '../../utils/array';
@@ -7,6 +8,7 @@ import { getDurationMs, sliceOverlapping } from '../../utils/duration';
 import { getLocalDate } from '../../utils/timeZone';
 import { isDomestic } from '../ruleSet';
 import { getFixedWeek } from '../timeline/fixedWeek';
+import { UNTIMED } from '../timeline/segment';
 import { buildRecentTimeline } from '../timeline/timeline';
 import { isReportedGap } from './describeLog';
 
@@ -39,6 +41,16 @@ function listGapPrompts({ segments }, fortnightStart) {
     }));
 }
 
+/** Entries are joining the shift of a summary although a daily rest may have come between. */
+function listSummaryShiftPrompts({ currentShift }) {
+  const [first, second] = currentShift.segments;
+  const isEndMissing =
+    first?.summary && second.mode === UNTIMED && getDurationMs(second) >= REDUCED_DAILY_REST_MS;
+  return isEndMissing
+    ? [{ type: 'summaryShift', id: `summaryShift:${first.summary.date}`, date: first.summary.date }]
+    : [];
+}
+
 function listLeavePrompts({ shifts, openRest, leaveDays, profile }) {
   const getDate = (instant) => getLocalDate(instant, profile.timeZone);
   return shifts
@@ -68,6 +80,7 @@ export function listPrompts(input) {
   return [
     ...listLongEntryPrompts(input, fortnightStart).reverse(),
     ...listGapPrompts(timeline, fortnightStart).reverse(),
+    ...listSummaryShiftPrompts(timeline),
     ...listLeavePrompts(timeline),
     ...listFreshStartPrompts(input, timeline),
   ];

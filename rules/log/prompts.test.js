@@ -1,4 +1,4 @@
-import { buildLeaveDays, buildRuleInput } from '../../dev/testing/buildRuleInput';
+import { buildLeaveDays, buildRuleInput, buildSummary } from '../../dev/testing/buildRuleInput';
 import { listPrompts } from './prompts';
 
 function listPromptTypes(log, options) {
@@ -29,4 +29,12 @@ test('a long rest with leave marked does not prompt', () => {
   expect(listPromptTypes('W1:00 R120:00 W1:00', { leave: buildLeaveDays('2027-01-06') })).toEqual(
     [],
   );
+});
+
+test('a tap on the morning after a summary asks whether that shift is over', () => {
+  const summaries = [buildSummary('2027-01-04', { driveMin: 240 })];
+
+  expect(listPromptTypes('D0:10', { summaries, start: '2027-01-05T05:00Z' })).toEqual([
+    'summaryShift',
+  ]);
 });

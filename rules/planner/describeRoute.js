@@ -74,6 +74,9 @@ function describeCosts(departureState, legs, steps) {
     newDebts: arrivalState.compensationDebts.filter(
       ({ reducedRest }) => reducedRest.start >= departureState.timeline.restStart,
     ),
+    hasLateDebt: arrivalState.compensationDebts.some(
+      ({ lastChance }) => lastChance.latestStartAt < arrivalState.timeline.now,
+    ),
     isAverageWorkExceeded: getAverageWorkCountdown(arrivalState.timeline).remainingMs < 0,
   };
 }

@@ -5,12 +5,11 @@ import {
   FULL_BREAK_MS,
   SPLIT_REST_FIRST_PART_MS,
 } from '../../constants/limits';
-import { DAY_MS, WEEK_MS } from '../../constants/time';
+import { DAY_MS, MINUTE_MS, WEEK_MS } from '../../constants/time';
 import { findCountdown } from '../countdown';
+import { getShiftDriveMin } from '../driveAvailability';
 import { listWorkBreakLimits } from '../workingTime/workBreak';
 import { listCompensationLimits } from './plannerLimits';
-
-const BREAK_LIMIT_KEYS = ['continuousDriving', 'workBreak'];
 
 function listBreakOptions(state) {
   const { timeline } = state;
@@ -32,11 +31,13 @@ function listSplitRestOptions({ timeline }) {
 }
 
 /** A daily rest can grow into the weekly rest, pay a debt, or reach the next week's allowances. */
-function listLongerRestOptions(state) {
+function listLongerRestOptions(state, strategy) {
   const { now, restStart } = state.timeline;
   const weeklyRest = findCountdown(state, 'weeklyRest');
   const weekEnd = findCountdown(state, 'weeklyDriving').clearsAt;
-  const options = listCompensationLimits(state).filter(({ dueAt }) => dueAt < now + WEEK_MS);
+  const options = listCompensationLimits(state, strategy).filter(
+    ({ dueAt }) => dueAt < now + WEEK_MS,
+  );
   const isWeeklyRestHalfDone = weeklyRest.clearsAt - now < now - restStart;
   if (weeklyRest.remainingMs < DAY_MS || isWeeklyRestHalfDone) options.push(weeklyRest);
   if (state.remainingExtensionCount === 0 && weekEnd - now < DAY_MS / 2) {
@@ -46,26 +47,23 @@ function listLongerRestOptions(state) {
 }
 
 /** Reports whether a limit ends the shift before the next full driving period does. */
-function isLastBreakOfShift({ countdowns }) {
-  return countdowns.some(
-    ({ limitKey, remainingMs }) =>
-      !BREAK_LIMIT_KEYS.includes(limitKey) && remainingMs < CONTINUOUS_DRIVING_LIMIT_MS,
-  );
+function isLastBreakOfShift(state) {
+  return getShiftDriveMin(state) * MINUTE_MS < CONTINUOUS_DRIVING_LIMIT_MS;
 }
 
 /**
  * Lists `{ limitKey, clearsAt }` for each useful later end of the open rest of a limit state in
- * which driving is lawful. `isEarlyRestAllowed` lets a break become the daily rest.
+ * which driving is lawful.
  */
-export function listPauseOptions(state, isEarlyRestAllowed) {
+export function listPauseOptions(state, strategy) {
   const { openRest, restStart, now } = state.timeline;
   if (!openRest || !state.ledger) return [];
 
   const options = openRest.isShiftEnd
-    ? listLongerRestOptions(state)
+    ? listLongerRestOptions(state, strategy)
     : [...listBreakOptions(state), ...listSplitRestOptions(state)];
   const isLongPause = now - restStart >= SPLIT_REST_FIRST_PART_MS;
-  if (isLongPause || (isEarlyRestAllowed && isLastBreakOfShift(state))) {
+  if (isLongPause || (strategy.isEarlyRestAllowed && isLastBreakOfShift(state))) {
     options.push({
       limitKey: 'dailyRest',
       clearsAt: findCountdown(state, 'dailyDriving').clearsAt,

@@ -1,6 +1,7 @@
 import { DRIVE, WORK } from '../../constants/modes';
 import { MINUTE_MS } from '../../constants/time';
 import { evaluateLimits } from '../evaluateLimits';
+import { findCompensationInfringements } from '../rest/compensation';
 import { buildRecentTimeline, extendTimeline } from '../timeline/timeline';
 import { describeRoute } from './describeRoute';
 import { searchRoute } from './searchRoute';
@@ -11,6 +12,25 @@ function buildDepartureTimeline(input, departAt) {
   if (departAt === input.now) return timeline;
   if (timeline.currentMode === DRIVE) return extendTimeline(timeline, WORK, departAt);
   return buildRecentTimeline({ ...input, now: departAt });
+}
+
+function countLateDebts({ timeline, ledger }) {
+  return ledger ? findCompensationInfringements(timeline, ledger).length : 0;
+}
+
+/**
+ * A wait for the week boundary can turn a paying daily rest into a weekly rest that pays too late.
+ * The search is then repeated with the earlier stop that a weekly rest needs.
+ */
+function findLegs(state, driveNeededMs, strategy, arrivalBound) {
+  const legs = searchRoute(state, driveNeededMs, strategy, arrivalBound);
+  if (!legs || countLateDebts(legs.at(-1).state) <= countLateDebts(state)) return legs;
+  return searchRoute(
+    state,
+    driveNeededMs,
+    { ...strategy, isWeeklyPaymentRequired: true },
+    arrivalBound,
+  );
 }
 
 /**
@@ -27,12 +47,12 @@ export function planTrip(input) {
   }
   const departAt = Math.max(input.departAt ?? now, now);
   const state = evaluateLimits(buildDepartureTimeline(input, departAt));
-  const findPlan = (options) => {
-    const legs = searchRoute(state, driveNeededMin * MINUTE_MS, options);
+  const findPlan = (strategy, arrivalBound) => {
+    const legs = findLegs(state, driveNeededMin * MINUTE_MS, strategy, arrivalBound);
     return legs && describeRoute(state, legs);
   };
 
-  const plan = findPlan({ isEarlyRestAllowed: false, arrivalBound: Infinity });
+  const plan = findPlan({ isEarlyRestAllowed: false });
   return {
     ...plan,
     departAt,
@@ -40,7 +60,6 @@ export function planTrip(input) {
     exceededLimits: state.countdowns
       .filter(({ remainingMin }) => remainingMin < 0)
       .map(({ limitKey, remainingMin }) => ({ limitKey, remainingMin })),
-    earlyRestPlan:
-      plan.failure && findPlan({ isEarlyRestAllowed: true, arrivalBound: plan.arriveAt }),
+    earlyRestPlan: plan.failure && findPlan({ isEarlyRestAllowed: true }, plan.arriveAt),
   };
 }

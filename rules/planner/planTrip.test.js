@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../constants/time';
 import { parseDurationMs } from '../../dev/activityLog';
-import { buildRuleInput } from '../../dev/testing/buildRuleInput';
-import { formatActivities } from '../../dev/testing/ruleQueries';
+import { appendActivities, buildRuleInput } from '../../dev/testing/buildRuleInput';
+import { countInfringements, formatActivities } from '../../dev/testing/ruleQueries';
 import {
   NINE_HOUR_DAY,
   REDUCED_REST_DAY,
@@ -159,4 +159,17 @@ test('resting instead of taking the last break is offered when it arrives sooner
 
 test('a request for no driving is rejected', () => {
   expect(() => planFromLog('D1:00', '0:00')).toThrow('driveNeededMin must be a positive number');
+});
+
+test('a long trip stops in time to pay compensation with a weekly rest', () => {
+  const log = [
+    '2x(D4:30 R0:45) D1:00 R25:00 D4:00 A8:00 R11:00 D4:00 R11:00 W5:00 R0:45 W2:00 D3:00 R11:00',
+    '2x(D4:30 R0:45) D1:00 R45:00 D4:30 R0:45 D4:30 R12:00 W2:00 D2:00 R0:15 D1:00 R14:00',
+    'D4:00 A8:00 R9:00 D4:00 A10:00 R11:00 D2:00 R3:00 W5:00 A4:00 R45:00 D4:00 R2:00',
+  ].join(' ');
+  const input = buildRuleInput(log, { start: '2027-01-08T17:00Z' });
+
+  const { steps } = planTrip({ ...input, driveNeededMin: 5999 });
+
+  expect(countInfringements(appendActivities(input, steps), 'compensation')).toBe(0);
 });

@@ -3,29 +3,37 @@ import { MINUTE_MS } from '../../constants/time';
 import { listDueCountdowns } from '../countdown';
 import { listReachedLimits } from '../driveAvailability';
 
-/** Lists a countdown-like limit for each debt that a rest from `restStart` on can pay in time. */
-export function listCompensationLimits({ compensationDebts, timeline }) {
-  return compensationDebts
-    .filter(
-      (debt) => !debt.isCoveredByOpenRest && timeline.restStart <= debt.lastChance.latestStartAt,
-    )
-    .map(({ lastChance, dailyOption }) => {
-      const option = timeline.restStart <= dailyOption.latestStartAt ? dailyOption : lastChance;
-      return {
-        limitKey: 'compensation',
-        dueAt: lastChance.latestStartAt,
-        clearsAt: timeline.restStart + option.restMin * MINUTE_MS,
-      };
-    });
+function createCompensationLimit(debt, restStart, { isWeeklyPaymentRequired }) {
+  const { dailyOption, weeklyOption, lastChance } = debt;
+  const latestOption = isWeeklyPaymentRequired ? weeklyOption : lastChance;
+  const isDailyPossible = !isWeeklyPaymentRequired && restStart <= dailyOption.latestStartAt;
+  const { restMin } = isDailyPossible ? dailyOption : latestOption;
+  return {
+    limitKey: 'compensation',
+    dueAt: latestOption.latestStartAt,
+    clearsAt: restStart + restMin * MINUTE_MS,
+  };
 }
 
-export function listBlockingLimits(state) {
-  const dueDebts = listCompensationLimits(state).filter(({ dueAt }) => dueAt <= state.timeline.now);
+/** Lists a countdown-like limit for each debt that a rest from `restStart` on can pay in time. */
+export function listCompensationLimits({ compensationDebts, timeline }, strategy) {
+  return compensationDebts
+    .filter((debt) => !debt.isCoveredByOpenRest)
+    .map((debt) => createCompensationLimit(debt, timeline.restStart, strategy))
+    .filter(({ dueAt }) => timeline.restStart <= dueAt);
+}
+
+export function listBlockingLimits(state, strategy) {
+  const dueDebts = listCompensationLimits(state, strategy).filter(
+    ({ dueAt }) => dueAt <= state.timeline.now,
+  );
   return [...listReachedLimits(state), ...dueDebts];
 }
 
 /** Returns the limit that a limit state in DRIVE mode reaches first. */
-export function findNextLimit(state) {
-  const countdowns = [...state.countdowns, ...listCompensationLimits(state)];
-  return listDueCountdowns({ countdowns })[0];
+export function findNextLimit(state, strategy) {
+  const laterDebts = listCompensationLimits(state, strategy).filter(
+    ({ dueAt }) => dueAt > state.timeline.now,
+  );
+  return listDueCountdowns({ countdowns: [...state.countdowns, ...laterDebts] })[0];
 }

@@ -5,18 +5,19 @@ import { sortBy } from '../../utils/array';
 import { getDurationMs } from '../../utils/duration';
 import { simulateMode, simulateRequiredRest } from '../driveAvailability';
 import { listPauseOptions } from './pauseOptions';
-import { findNextLimit, listBlockingLimits, listCompensationLimits } from './plannerLimits';
+import { findNextLimit, listBlockingLimits } from './plannerLimits';
 
 /** Lists the lawful ways to end the pause that begins in `state`, shortest first. */
-function listPauses(state, isEarlyRestAllowed) {
-  const shortest = simulateRequiredRest(state, listBlockingLimits);
-  const isForced = shortest.awaitedLimits.length > 0;
+function listPauses(state, strategy) {
+  const listLimits = (limitState) => listBlockingLimits(limitState, strategy);
+  const shortest = simulateRequiredRest(state, listLimits);
+  const isEarlyRestAllowed = strategy.isEarlyRestAllowed && shortest.awaitedLimits.length > 0;
   const pausesByEnd = new Map([[shortest.state.timeline.now, shortest]]);
 
-  for (const option of listPauseOptions(shortest.state, isEarlyRestAllowed && isForced)) {
+  for (const option of listPauseOptions(shortest.state, { ...strategy, isEarlyRestAllowed })) {
     if (pausesByEnd.has(option.clearsAt)) continue;
     const extendedState = simulateMode(shortest.state, REST, option.clearsAt);
-    const pause = simulateRequiredRest(extendedState, listBlockingLimits);
+    const pause = simulateRequiredRest(extendedState, listLimits);
     const awaitedLimits = [...shortest.awaitedLimits, option, ...pause.awaitedLimits];
     pausesByEnd.set(pause.state.timeline.now, { state: pause.state, awaitedLimits });
   }
@@ -24,11 +25,11 @@ function listPauses(state, isEarlyRestAllowed) {
 }
 
 /** Returns the legs of one pause, which may be empty, and of the drive that follows it. */
-function simulatePauseAndDrive(state, pause, driveNeededMs) {
+function simulatePauseAndDrive(state, pause, driveNeededMs, strategy) {
   const pauseStart = state.timeline.now;
   const start = pause.state.timeline.now;
   const drivingState = simulateMode(pause.state, DRIVE, start);
-  const nextLimit = findNextLimit(drivingState);
+  const nextLimit = findNextLimit(drivingState, strategy);
   const end = Math.min(nextLimit.dueAt, start + driveNeededMs);
 
   const driveLeg = {
@@ -52,7 +53,7 @@ function registerShiftStart(shiftStarts, state, driveNeededMs) {
     state.remainingExtensionCount,
     state.remainingReducedRestCount,
     state.ledger?.weeklyRests.length,
-    listCompensationLimits(state).length,
+    state.compensationDebts.filter((debt) => !debt.isCoveredByOpenRest).length,
   ].join();
   if (shiftStarts.get(key) <= state.timeline.now) return false;
   shiftStarts.set(key, state.timeline.now);
@@ -62,19 +63,25 @@ function registerShiftStart(shiftStarts, state, driveNeededMs) {
 /**
  * Returns the legs of the earliest route that arrives before `arrivalBound`, or null. Each leg has
  * the limit `state` at its end. Of two routes that arrive together, the one that drives first wins.
+ *
+ * `strategy.isEarlyRestAllowed` lets a shift's last break become the daily rest.
+ * `strategy.isWeeklyPaymentRequired` stops in time to pay compensation with a weekly rest.
  */
-export function searchRoute(departureState, totalDriveMs, { isEarlyRestAllowed, arrivalBound }) {
+export function searchRoute(departureState, totalDriveMs, strategy, arrivalBound = Infinity) {
   const shiftStarts = new Map();
   let bestLegs = null;
 
   function extendRoute(earlierLegs, state, driveNeededMs) {
-    for (const pause of listPauses(state, isEarlyRestAllowed)) {
+    for (const pause of listPauses(state, strategy)) {
       const { now, openRest } = pause.state.timeline;
       if (now + driveNeededMs >= (bestLegs?.at(-1).end ?? arrivalBound)) return;
       if (openRest?.isShiftEnd && !registerShiftStart(shiftStarts, pause.state, driveNeededMs))
         continue;
 
-      const legs = [...earlierLegs, ...simulatePauseAndDrive(state, pause, driveNeededMs)];
+      const legs = [
+        ...earlierLegs,
+        ...simulatePauseAndDrive(state, pause, driveNeededMs, strategy),
+      ];
       const remainingMs = driveNeededMs - getDurationMs(legs.at(-1));
       if (remainingMs > 0) extendRoute(legs, legs.at(-1).state, remainingMs);
       else bestLegs = legs;

@@ -1,5 +1,14 @@
+import { REDUCED_DAILY_REST_MS } from '../../constants/limits';
 import { DAY_MS } from '../../constants/time';
-import { appendSegment, createSegment, createSummarySegment, GAP, UNTIMED } from './segment';
+import { getDurationMs } from '../../utils/duration';
+import {
+  appendSegment,
+  createSegment,
+  createSummarySegment,
+  GAP,
+  isActivity,
+  UNTIMED,
+} from './segment';
 
 /** Returns 24 h after the start of the last shift if a day summary began it, otherwise null. */
 function findSummaryShiftLimit(segments) {
@@ -42,6 +51,25 @@ function appendSummary(segments, span, latestEnd) {
 }
 
 /**
+ * Activity over 24 h after a summary's start belongs to a new shift. That shift starts with the
+ * first entry after the summary, provided that the time before that entry can hold a daily rest.
+ */
+function endExpiredSummaryShift(segment, index, segments) {
+  const untimed = segments[index + 1];
+  if (
+    !segment.summary ||
+    untimed.mode !== UNTIMED ||
+    getDurationMs(untimed) < REDUCED_DAILY_REST_MS
+  )
+    return;
+
+  const boundary = segments
+    .slice(index + 1)
+    .find((later) => later.isShiftEnd || (isActivity(later) && later.end > segment.start + DAY_MS));
+  if (boundary && !boundary.isShiftEnd) untimed.isShiftEnd = true;
+}
+
+/**
  * Merges sorted entries and summary spans, none of which starts after `now`, into segments. The
  * last segment ends at `now` and is in progress. It is unrecorded time when no entry is open.
  */
@@ -69,5 +97,6 @@ export function buildSegments(entries, summarySpans, now) {
   if (segments.length > 0 && !isEntryOpen) {
     appendUnrecordedTime(segments, now, { isBeforeSummary: false });
   }
+  if (summarySpans.length > 0) segments.forEach(endExpiredSummaryShift);
   return segments;
 }

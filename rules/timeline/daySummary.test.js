@@ -90,3 +90,23 @@ test('totals that run past the end of the week count in the later week', () => {
     '51:00',
   );
 });
+
+test('entries that run past 24 hours form their own shift after room for a daily rest', () => {
+  expect(
+    getRemainingTime(buildInput([MONDAY_SUMMARY], 'D3:00', '2027-01-05T05:00Z'), 'dailyDriving'),
+  ).toBe('7:00');
+});
+
+test('unbroken entries stay overdue past 24 hours', () => {
+  expect(
+    getRemainingTime(buildInput([MONDAY_SUMMARY], 'A19:00', '2027-01-04T12:00Z'), 'dailyRest'),
+  ).toBe('-10:00');
+});
+
+test('a summary whose shift continues past midnight counts as night work', () => {
+  const summary = buildSummary('2027-01-04', { restEnd: '14:30', driveMin: 480, workMin: 80 });
+
+  expect(getRemainingTime(buildInput([summary], 'W0:00', '2027-01-05T04:10Z'), 'nightWork')).toBe(
+    '0:40',
+  );
+});

@@ -1,5 +1,5 @@
 // A segment is a maximal interval of one mode. Segments are contiguous and carry running totals.
-import { REDUCED_DAILY_REST_MS } from '../../constants/limits';
+import { MAX_SHIFT_MS, REDUCED_DAILY_REST_MS } from '../../constants/limits';
 import { DRIVE, REST, WORK } from '../../constants/modes';
 import { MINUTE_MS } from '../../constants/time';
 
@@ -60,4 +60,11 @@ export function isUnrecorded({ mode }) {
 
 export function isActivity(segment) {
   return segment.mode !== REST && !isUnrecorded(segment);
+}
+
+/** The hours of a summary can lie anywhere up to the next record of its shift. */
+export function getLatestActivityEnd(segment, nextSegment) {
+  const isOpenEnded = segment.summary && nextSegment?.mode === UNTIMED && !nextSegment.isShiftEnd;
+  if (!isOpenEnded) return segment.end;
+  return Math.max(segment.end, Math.min(nextSegment.end, segment.start + MAX_SHIFT_MS));
 }

@@ -1,7 +1,9 @@
 // Converts saved records to the values of the week-so-far form. Days are newest first.
+import { REDUCED_WEEKLY_REST_MS } from '../../constants/limits';
 import { ENTRY_SOURCES } from '../../constants/modes';
 import { MONDAY } from '../../constants/time';
 import { addDays, getWeekStartDate, listDates } from '../../utils/calendarDate';
+import { getDurationMs } from '../../utils/duration';
 import { formatDuration, formatMinuteOfDay, formatTime } from '../../utils/format';
 import { formatInstantInput } from '../../utils/instantInput';
 import { getDayStart, getLocalDate } from '../../utils/timeZone';
@@ -13,23 +15,34 @@ const DAY_COUNT = 14;
 /** Distinguishes the form's weekly rest from the rests that follow its shifts. */
 export const WEEKLY_REST_ID_PREFIX = 'weekly-rest-';
 
-export function listFormDates({ profile, now }) {
+const isSavedWeeklyRest = ({ id }) => id.startsWith(WEEKLY_REST_ID_PREFIX);
+
+function listFormDates({ profile, now }) {
   const today = getLocalDate(now, profile.timeZone);
   return listDates(addDays(today, 1 - DAY_COUNT), today).reverse();
 }
 
-/** Separates the records that a form over `dates` shows, and so replaces, from all other entries. */
-export function partitionRecords({ profile, entries, summaries }, dates) {
+/** A rest that a tap cut short, or that a later weekly rest follows, stays an ordinary entry. */
+function findEditedWeeklyRest(savedRests, newRestStart) {
+  const rest = savedRests.findLast(isSavedWeeklyRest);
+  if (!rest || rest.end === null) return rest;
+  return getDurationMs(rest) < REDUCED_WEEKLY_REST_MS || rest.end <= newRestStart
+    ? undefined
+    : rest;
+}
+
+/** Separates the records that a form over `dates` replaces from all other entries. */
+export function partitionRecords({ profile, entries, summaries }, dates, newRestStart) {
   const formSummaries = summaries.filter(({ date }) => dates.includes(date));
   const formStart = getDayStart(dates.at(-1), profile.timeZone);
   const savedRests = entries.filter(
     ({ source, end }) => source === ENTRY_SOURCES.SUMMARY && (end ?? Infinity) > formStart,
   );
-  const weeklyRest = savedRests.findLast(({ id }) => id.startsWith(WEEKLY_REST_ID_PREFIX));
+  const weeklyRest = findEditedWeeklyRest(savedRests, newRestStart);
 
   const shiftRestsByDate = new Map();
   const spans = listSummarySpans(formSummaries, profile.timeZone);
-  for (const rest of savedRests.filter((entry) => entry !== weeklyRest)) {
+  for (const rest of savedRests.filter((entry) => !isSavedWeeklyRest(entry))) {
     const span = spans.findLast(({ start }) => start < rest.start);
     if (span) shiftRestsByDate.set(span.summary.date, rest);
   }

@@ -1,6 +1,7 @@
 // Parses the week-so-far form. An error is `{ date, field, message }`, where a null `date` refers
 // to the weekly rest.
-import { REDUCED_DAILY_REST_MS } from '../../constants/limits';
+import { MAX_SHIFT_MS, REDUCED_DAILY_REST_MS } from '../../constants/limits';
+import { REST } from '../../constants/modes';
 import { DAY_MS } from '../../constants/time';
 import { findMinBy } from '../../utils/array';
 import { addDays } from '../../utils/calendarDate';
@@ -10,10 +11,9 @@ import { hasHours, listSummarySpans } from '../timeline/daySummary';
 import { partitionRecords } from './formValues';
 
 const TOTAL_FIELDS = ['drive', 'work', 'avail'];
-const MAX_SHIFT_MS = DAY_MS - REDUCED_DAILY_REST_MS;
 
 /** Returns `{ interval }`, `{ error }`, or an empty object if the times are blank. */
-export function parseWeeklyRest({ start, end, isOpen }, timeZone) {
+function parseWeeklyRest({ start, end, isOpen }, timeZone) {
   if (!isOpen && `${start.time}${end.time}`.trim() === '') return {};
   const parsedStart = parseInstantInput(start, timeZone);
   const parsedEnd = isOpen ? { instant: null } : parseInstantInput(end, timeZone);
@@ -51,8 +51,8 @@ export function parseDay(day, timeZone) {
 }
 
 /**
- * Decides what the form asks about the end of a shift. A shift that the next day's shift or the
- * weekly rest follows needs nothing. Otherwise it `isOver` and needs an end time, or it is in
+ * Decides what the form asks about the end of a shift. A shift that the next day's shift or a
+ * long rest follows needs nothing. Otherwise it `isOver` and needs an end time, or it is in
  * progress and needs its breaks. `canContinue` means that the driver chooses between the two.
  */
 function describeShiftEnd(span, day, { nextSpan, weeklyRest, otherEntries, now }) {
@@ -64,9 +64,13 @@ function describeShiftEnd(span, day, { nextSpan, weeklyRest, otherEntries, now }
   const nextStart = next?.start ?? null;
   const elapsedMs = (nextStart ?? now) - span.start;
 
+  const isBeforeLongRest =
+    next !== undefined &&
+    (next === weeklyRest ||
+      (next.mode === REST && (next.end ?? now) - next.start >= REDUCED_DAILY_REST_MS));
   const isEndImplied = next?.summary
     ? next.summary.date === addDays(day.date, 1)
-    : next !== undefined && next === weeklyRest && elapsedMs < DAY_MS;
+    : isBeforeLongRest && elapsedMs < DAY_MS;
   if (isEndImplied) return { nextStart, canContinue: false, isOver: false };
 
   const canContinue = !next?.summary && elapsedMs < DAY_MS;
@@ -80,11 +84,9 @@ function describeShiftEnd(span, day, { nextSpan, weeklyRest, otherEntries, now }
 /** Parses what it can of `values`, so that the form can react while the driver types. */
 export function parseForm(context, values) {
   const { profile, now } = context;
-  const partition = partitionRecords(
-    context,
-    values.days.map(({ date }) => date),
-  );
   const parsedRest = parseWeeklyRest(values.weeklyRest, profile.timeZone);
+  const dates = values.days.map(({ date }) => date);
+  const partition = partitionRecords(context, dates, parsedRest.interval?.start);
   const parsedDays = values.days.map((day) => parseDay(day, profile.timeZone));
   const summaries = parsedDays.map(({ summary }) => summary).filter(Boolean);
 

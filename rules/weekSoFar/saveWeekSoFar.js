@@ -1,3 +1,4 @@
+import { FULL_BREAK_MS } from '../../constants/limits';
 import { ENTRY_SOURCES, REST } from '../../constants/modes';
 import { MINUTE_MS } from '../../constants/time';
 import { addDays } from '../../utils/calendarDate';
@@ -52,7 +53,14 @@ function completeCurrentShift({ now }, shift) {
       'Driving since your break is more than the day’s driving.',
     );
   }
-  if (shift.end + (breaks.minutes ?? 0) * MINUTE_MS > (shift.nextStart ?? now)) {
+  const breakMs = (breaks.minutes ?? 0) * MINUTE_MS;
+  if ((driveSinceBreak.minutes ?? summary.driveMin) < summary.driveMin && breakMs < FULL_BREAK_MS) {
+    return createError(
+      'breaks',
+      'A full break is 45 min. Add your breaks, or leave “Driving since last full break” blank.',
+    );
+  }
+  if (shift.end + breakMs > (shift.nextStart ?? now)) {
     return createError('breaks', 'The hours and breaks add up to more than the shift so far.');
   }
   return {

@@ -1,13 +1,14 @@
-import { REST } from '../../constants/modes';
+import { DRIVE, REST } from '../../constants/modes';
 import { DAY_MS, HOUR_MS } from '../../constants/time';
 import {
   buildEditContext,
   buildRuleInput,
   getMondayInstant,
 } from '../../dev/testing/buildRuleInput';
-import { listDebts } from '../../dev/testing/ruleQueries';
+import { formatActivities, listDebts } from '../../dev/testing/ruleQueries';
 import { formatInstantInput } from '../../utils/instantInput';
 import { applyChange } from '../edits/change';
+import { changeMode } from '../edits/entryEdits';
 import { evaluateRules } from '../evaluateRules';
 import { createFormValues, restoreDraft } from './formValues';
 import { saveWeekSoFar } from './saveWeekSoFar';
@@ -169,4 +170,39 @@ test('a draft keeps its typed days after the date has changed', () => {
   const { days } = restoreDraft(createFormValues({ ...context, now: context.now + DAY_MS }), draft);
 
   expect(days.slice(0, 3).map(({ drive }) => drive)).toEqual(['', '', '8']);
+});
+
+test('rejects a full break that the breaks so far cannot hold', () => {
+  const { error } = submitForm({
+    '2027-01-07': { drive: '4', breaks: '015', driveSinceBreak: '1' },
+  });
+
+  expect(error.message).toContain('A full break is 45 min');
+});
+
+test('a later weekly rest keeps the earlier one and its debt', () => {
+  const { records } = submitForm({ weeklyRest: WEEKEND });
+  const laterRest = { start: { date: '2027-01-07', time: '09:00' }, isOpen: true };
+
+  expect(listDebts(submitForm({ weeklyRest: laterRest }, records).records)).toEqual([
+    '5:00 by 2027-01-25T00:00Z',
+  ]);
+});
+
+test('a corrected weekly rest replaces the saved one', () => {
+  const { records } = submitForm({ weeklyRest: WEEKEND });
+  const correction = { start: { date: '2027-01-02', time: '09:00' } };
+
+  expect(formatActivities(submitForm({ weeklyRest: correction }, records).records.entries)).toBe(
+    'R45:00',
+  );
+});
+
+test('a weekly rest that a tap cut short stays in the log', () => {
+  const { records } = submitForm({
+    weeklyRest: { start: { date: '2027-01-06', time: '14:00' }, isOpen: true },
+  });
+  const tapped = applyChange(records, changeMode(records, DRIVE).change);
+
+  expect(submitForm({}, tapped).records.entries).toEqual(tapped.entries);
 });

@@ -2,12 +2,12 @@
 // between 00:00 and 04:00 is limited to 10 h of work.
 import { NIGHT_END_MINUTE_OF_DAY, NIGHT_WORK_LIMIT_MS } from '../../constants/limits';
 import { addDays, listDates } from '../../utils/calendarDate';
-import { ceilToMinutes, getOverlapMs } from '../../utils/duration';
+import { ceilToMinutes } from '../../utils/duration';
 import { getDayStart, getLocalDate, resolveLocalTime } from '../../utils/timeZone';
 import { createCountdown, createUsageCountdown } from '../countdown';
 import { listUsageInfringements } from '../infringement';
 import { isCounterRunning, measureUsage, WORK_COUNTER } from '../timeline/counters';
-import { isActivity } from '../timeline/segment';
+import { getLatestActivityEnd, isActivity } from '../timeline/segment';
 import { getShiftInterval } from '../timeline/shifts';
 
 function getNight(date, timeZone) {
@@ -28,7 +28,12 @@ function findNightWorkStart({ start, segments }, timeZone) {
   const lastDate = getLocalDate(segments.at(-1).end, timeZone);
   for (const date of listDates(getLocalDate(start, timeZone), lastDate)) {
     const night = getNight(date, timeZone);
-    const work = segments.find((segment) => segment.workMs > 0 && getOverlapMs(segment, night) > 0);
+    const work = segments.find(
+      (segment, index) =>
+        segment.workMs > 0 &&
+        segment.start < night.end &&
+        getLatestActivityEnd(segment, segments[index + 1]) > night.start,
+    );
     if (work) return Math.max(work.start, night.start);
   }
   return null;

@@ -6,10 +6,12 @@ import FreshStartPrompt from './FreshStartPrompt';
 import GapPrompt from './GapPrompt';
 import LeavePrompt from './LeavePrompt';
 import LongEntryPrompt from './LongEntryPrompt';
+import SummaryShiftPrompt from './SummaryShiftPrompt';
 
 const PROMPT_COMPONENTS = {
   longEntry: LongEntryPrompt,
   gap: GapPrompt,
+  summaryShift: SummaryShiftPrompt,
   leave: LeavePrompt,
   freshStart: FreshStartPrompt,
 };

@@ -17,11 +17,12 @@ function getValueCaption(remainingMin) {
 function formatAdvice(countdown, formatInstant) {
   const { remainingMin, firstPartAt, regularStartAt, extensionDueAt } = countdown;
   if (remainingMin <= 0) return formatLimitInstruction(countdown, true, formatInstant);
-  if (regularStartAt)
-    return `Take 9 h, or start by ${formatInstant(regularStartAt)} for a full 11 h.`;
+
   if (extensionDueAt) return `Driving after ${formatInstant(extensionDueAt)} uses a 10h day.`;
 
   const remedy = formatLimitRemedy(countdown, formatInstant);
+  if (regularStartAt)
+    return `${remedy} Stopping after ${formatInstant(regularStartAt)} uses a reduced rest.`;
   return firstPartAt
     ? `${remedy} You had the first part at ${formatInstant(firstPartAt)}.`
     : remedy;

@@ -6,9 +6,6 @@ import { ceilToMinutes, floorToMinutes } from '../../utils/duration';
 import { formatDuration, formatDurationWithUnits } from '../../utils/format';
 import { getStateColor } from './countdownText';
 
-// These limits do not end the day's driving.
-const NON_FINAL_LIMIT_KEYS = ['continuousDriving', 'workBreak', 'averageWork'];
-
 const REGULAR_TYPES = { reducedDailyRest: 'dailyRest', reducedWeeklyRest: 'weeklyRest' };
 
 /** Reports whether the open rest is, so far, a pause within a shift. */
@@ -16,24 +13,17 @@ export function isOnBreak({ shiftStart, driveAvailableAt, currentModeStart }) {
   return shiftStart !== null && driveAvailableAt - currentModeStart < SPLIT_REST_FIRST_PART_MS;
 }
 
-/** Returns "3:35 of driving is left today, using a 10h day" for a rest that ends at `resumeAt`. */
-function formatDrivingLeft(evaluation, resumeAt) {
-  const remainingMinutes = evaluation.countdowns
-    .filter(({ limitKey }) => !NON_FINAL_LIMIT_KEYS.includes(limitKey))
-    .map(({ latestStartAt, remainingMin }) =>
-      latestStartAt ? floorToMinutes(latestStartAt - resumeAt) : remainingMin,
-    );
-  const driveMin = Math.max(0, Math.min(...remainingMinutes));
+/** Returns "3:35 of driving is left today, using a 10h day". */
+function formatDrivingLeft(evaluation, driveMin = evaluation.shiftDriveMin) {
   const untilExtensionMin = findCountdown(evaluation, 'dailyDriving').untilExtensionMin ?? Infinity;
   return `${formatDuration(driveMin)} of driving is left today${driveMin > untilExtensionMin ? ', using a 10h day' : ''}`;
 }
 
-function describeBreak(evaluation, breakEnd, formatInstant) {
-  const driveNowMin = Math.min(...evaluation.countdowns.map(({ remainingMin }) => remainingMin));
-  const isBreakDue = getStateColor(driveNowMin) !== undefined;
+function describeBreak(evaluation, { at, shiftDriveMin }, formatInstant) {
+  const isBreakDue = getStateColor(evaluation.countdowns[0].remainingMin) !== undefined;
   return {
-    title: `${isBreakDue ? 'Drive again' : 'Break done'} at ${formatInstant(breakEnd)}`,
-    body: `Then ${formatDrivingLeft(evaluation, breakEnd)}.`,
+    title: `${isBreakDue ? 'Drive again' : 'Break done'} at ${formatInstant(at)}`,
+    body: `Then ${formatDrivingLeft(evaluation, shiftDriveMin)}.`,
   };
 }
 
@@ -56,7 +46,7 @@ function formatWaitReason({ restMilestones, blockingLimitKey }, milestone, forma
 
 function describeRestText(evaluation, milestone, formatInstant) {
   const { now, driveAvailableAt } = evaluation;
-  if (milestone?.type === 'break') return describeBreak(evaluation, milestone.at, formatInstant);
+  if (milestone?.type === 'break') return describeBreak(evaluation, milestone, formatInstant);
   if (driveAvailableAt > now) {
     return {
       title: `Drive again at ${formatInstant(driveAvailableAt)}`,
@@ -65,7 +55,7 @@ function describeRestText(evaluation, milestone, formatInstant) {
   }
   if (milestone)
     return { title: 'You can drive now', body: formatMilestone(milestone, formatInstant) };
-  return { title: 'Fully rested', body: `${formatDrivingLeft(evaluation, now)}.` };
+  return { title: 'Fully rested', body: `${formatDrivingLeft(evaluation)}.` };
 }
 
 function describeDomesticRest(evaluation, { hasStarted, clearsAt }, formatInstant) {
@@ -81,7 +71,7 @@ function describeDomesticRest(evaluation, { hasStarted, clearsAt }, formatInstan
     title: `New day from ${formatInstant(clearsAt)}`,
     body: isBlocked
       ? 'No more driving until then.'
-      : `Until then, ${formatDrivingLeft(evaluation, evaluation.now)}.`,
+      : `Until then, ${formatDrivingLeft(evaluation)}.`,
   };
 }
 

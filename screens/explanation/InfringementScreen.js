@@ -1,7 +1,8 @@
 import Notice from '../../components/Notice';
 import RingCard from '../../components/RingCard';
 import Screen from '../../components/Screen';
-import { HOUR_MS, WEEK_MS } from '../../constants/time';
+import { MAX_SHIFT_MS } from '../../constants/limits';
+import { WEEK_MS } from '../../constants/time';
 import { useProfile } from '../../context/AppContext';
 import { useLog } from '../../hooks/useLog';
 import { formatInfringement, getInfringementQualifier } from '../../rules/limitText';
@@ -19,7 +20,7 @@ function getLookbackMs(limitKey) {
     return 2 * WEEK_MS;
   return ['weeklyDriving', 'weeklyWork', 'weeklyRest', 'averageWork'].includes(limitKey)
     ? WEEK_MS
-    : 15 * HOUR_MS;
+    : MAX_SHIFT_MS;
 }
 
 export default function InfringementScreen({ route }) {

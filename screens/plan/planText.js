@@ -85,6 +85,10 @@ export function listCostRows(costs, timeZone) {
       icon: 'hourglass-outline',
       label: `You will owe ${formatDuration(owedMin)} of rest by ${formatDayAndMonth(getLastPaymentDate(deadline, timeZone))}`,
     })),
+    costs.hasLateDebt && {
+      icon: 'warning-outline',
+      label: 'The compensation you owe will be paid late',
+    },
     isAverageWorkExceeded && {
       icon: 'warning-outline',
       label: 'Leaves you over the 48-hour average',

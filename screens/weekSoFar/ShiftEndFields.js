@@ -1,6 +1,8 @@
 import Divider from '../../components/Divider';
 import TimeFieldRow from '../../components/TimeFieldRow';
 import ToggleRow from '../../components/ToggleRow';
+import { useProfile } from '../../context/AppContext';
+import { isDomestic } from '../../rules/ruleSet';
 
 /** Asks what `parseForm` needs to know about the end of `shift`. */
 export default function ShiftEndFields({
@@ -8,6 +10,7 @@ export default function ShiftEndFields({
   getFieldProps,
   onChange,
 }) {
+  const hasBreakRules = !isDomestic(useProfile());
   if (!canContinue && !isOver) return null;
   return (
     <>
@@ -19,13 +22,14 @@ export default function ShiftEndFields({
           onChange={(value) => onChange('isShiftOver', value)}
         />
       )}
-      {isOver ? (
+      {isOver && (
         <TimeFieldRow
           label="Shift ended"
           detail="The time after it is saved as rest"
           {...getFieldProps('shiftEnd')}
         />
-      ) : (
+      )}
+      {!isOver && hasBreakRules && (
         <>
           <TimeFieldRow
             isDuration
