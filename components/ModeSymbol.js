@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { AVAIL, DRIVE, REST, WORK } from '../constants/modes';
@@ -18,7 +19,7 @@ const SYMBOL_PATHS = {
   [REST]: [{ d: 'M3.5 4v16M3.5 13h17v7' }],
 };
 
-export default function ModeSymbol({ mode, size = 20, color = MODE_COLORS[mode] }) {
+function ModeSymbol({ mode, size = 20, color = MODE_COLORS[mode] }) {
   return (
     <Svg
       width={size}
@@ -37,3 +38,5 @@ export default function ModeSymbol({ mode, size = 20, color = MODE_COLORS[mode] 
     </Svg>
   );
 }
+
+export default memo(ModeSymbol);

@@ -23,6 +23,11 @@ export function useProfile() {
   return useAppState((state) => state.records.profile);
 }
 
+/** Returns the current result of `evaluateRules`. */
+export function useEvaluation() {
+  return useAppState((state) => state.evaluation);
+}
+
 export function useNow() {
   return useAppState((state) => state.now);
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { MINUTE_MS } from '../constants/time';
-import { useActions, useAppState } from '../context/AppContext';
+import { useActions, useEvaluation } from '../context/AppContext';
 import { getMinuteStart } from '../utils/timeZone';
 
 /** Taps keep their seconds, so each figure changes at its own offset within the minute. */
@@ -18,7 +18,7 @@ export function getNextTickDelayMs(evaluation) {
 
 /** Refreshes the store's `now` whenever a displayed minute changes. */
 export function useClockTick() {
-  const evaluation = useAppState((state) => state.evaluation);
+  const evaluation = useEvaluation();
   const { refreshClock } = useActions();
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { createSerialQueue } from '../utils/serialQueue';
 import { MIGRATIONS } from './schema.service';
-import { deleteRecords, insertRecords, replaceRecords, selectRecords } from './table.service';
+import { replaceRecords, selectRecords, updateRecords, upsertRecords } from './table.service';
 
 const PAGE_ROW_COUNT = 2000;
 
@@ -42,11 +42,11 @@ export function createDatabase(openConnection) {
   let connection = null;
   const runTransaction = (task) => enqueueTask(() => connection.withTransactionAsync(task));
 
-  async function selectEntryBounds() {
-    const [bounds] = await connection.getAllAsync(
+  async function selectFirstEntryStart() {
+    const [{ firstEntryStart }] = await connection.getAllAsync(
       'SELECT MIN(start) AS firstEntryStart FROM entries',
     );
-    return bounds;
+    return firstEntryStart;
   }
 
   async function countEntries() {
@@ -72,7 +72,7 @@ export function createDatabase(openConnection) {
           summaries: await selectRecords(connection, 'summaries', 'date'),
           leave: await selectRecords(connection, 'leave'),
           preferences: Object.fromEntries(preferences.map(({ name, value }) => [name, value])),
-          ...(await selectEntryBounds()),
+          firstEntryStart: await selectFirstEntryStart(),
         };
       }),
 
@@ -94,24 +94,25 @@ export function createDatabase(openConnection) {
 
     countEntries: () => enqueueTask(countEntries),
 
-    /** Writes a `{ removed, added }` change. Resolves to `{ firstEntryStart }`. */
-    async writeChange({ removed, added }) {
-      let bounds;
+    /**
+     * Writes a `{ removed, added }` change. `firstEntryStart` is the start of the earliest entry
+     * before the change, and the result is that value after it.
+     */
+    async writeChange({ removed, added }, firstEntryStart) {
+      const affectsFirstEntry = [...removed.entries, ...added.entries].some(
+        ({ start }) => start <= (firstEntryStart ?? Infinity),
+      );
+      let result = firstEntryStart;
       await runTransaction(async () => {
-        for (const table of Object.keys(removed))
-          await deleteRecords(connection, table, removed[table]);
         for (const table of Object.keys(added))
-          await insertRecords(connection, table, added[table]);
-        bounds = await selectEntryBounds();
+          await updateRecords(connection, table, removed[table], added[table]);
+        if (affectsFirstEntry) result = await selectFirstEntryStart();
       });
-      return bounds;
+      return result;
     },
 
     writePreference: (name, value) =>
-      runTransaction(async () => {
-        await deleteRecords(connection, 'preferences', [{ name }]);
-        await insertRecords(connection, 'preferences', [{ name, value }]);
-      }),
+      runTransaction(() => upsertRecords(connection, 'preferences', [{ name, value }])),
 
     /** Replaces whole tables in one transaction. `reportProgress` follows the entries. */
     replaceTables: (recordsByTable, reportProgress) =>

@@ -20,15 +20,17 @@ export const MIGRATIONS = [
   CREATE TABLE entries (
     id TEXT PRIMARY KEY NOT NULL,
     mode TEXT NOT NULL,
-    start INTEGER NOT NULL UNIQUE,
-    "end" INTEGER UNIQUE CHECK ("end" > start),
+    start INTEGER NOT NULL,
+    "end" INTEGER CHECK ("end" > start),
     source TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL
   );
+  CREATE INDEX entriesByStart ON entries (start);
+  CREATE INDEX entriesByEnd ON entries ("end");
   CREATE TABLE summaries (
     id TEXT PRIMARY KEY NOT NULL,
-    date TEXT NOT NULL UNIQUE,
+    date TEXT NOT NULL,
     driveMin INTEGER NOT NULL,
     workMin INTEGER NOT NULL,
     availMin INTEGER NOT NULL,

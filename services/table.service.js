@@ -24,7 +24,7 @@ export async function selectRecords(connection, table, orderColumn = TABLES[tabl
 }
 
 /** `reportProgress` receives the fraction of `records` inserted after each batch. */
-export async function insertRecords(connection, table, records, reportProgress) {
+export async function upsertRecords(connection, table, records, reportProgress) {
   const { codecs } = TABLES[table];
   const batches = splitIntoBatches(records);
   for (const [index, batch] of batches.entries()) {
@@ -36,22 +36,29 @@ export async function insertRecords(connection, table, records, reportProgress) 
         codecs[column] ? codecs[column].encode(record[column]) : record[column],
       ),
     );
-    await connection.runAsync(`INSERT INTO ${table} (${columnList}) VALUES ${rowList}`, values);
+    await connection.runAsync(
+      `INSERT OR REPLACE INTO ${table} (${columnList}) VALUES ${rowList}`,
+      values,
+    );
     reportProgress?.((index + 1) / batches.length);
   }
 }
 
-export async function deleteRecords(connection, table, records) {
+/** Deletes the `removed` records that `added` does not replace, then writes `added`. */
+export async function updateRecords(connection, table, removed, added) {
   const { key } = TABLES[table];
-  for (const keys of splitIntoBatches(records.map((record) => record[key]))) {
+  const addedKeys = new Set(added.map((record) => record[key]));
+  const deletedKeys = removed.map((record) => record[key]).filter((value) => !addedKeys.has(value));
+  for (const keys of splitIntoBatches(deletedKeys)) {
     await connection.runAsync(
       `DELETE FROM ${table} WHERE ${key} IN ${formatPlaceholders(keys)}`,
       keys,
     );
   }
+  await upsertRecords(connection, table, added);
 }
 
 export async function replaceRecords(connection, table, records, reportProgress) {
   await connection.runAsync(`DELETE FROM ${table}`);
-  await insertRecords(connection, table, records, reportProgress);
+  await upsertRecords(connection, table, records, reportProgress);
 }

@@ -12,7 +12,7 @@ import { subscribeWeeklyRestCache } from './weeklyRestCache';
 
 const INITIAL_STATE = {
   launchStatus: 'loading',
-  // `{ profile, entries, summaries, leave, firstRecordAt }`, with the recent entries only.
+  // The input of `evaluateRules` without `now`. It holds the recent entries only.
   records: null,
   preferences: {},
   now: 0,

@@ -27,7 +27,7 @@ export function createLogSlice(dependencies) {
   const { database, createId, getCurrentTime } = services;
 
   async function commitChange(change, stateUpdate) {
-    const { firstEntryStart } = await database.writeChange(change);
+    const firstEntryStart = await database.writeChange(change, get().records.firstEntryStart);
     const records = addFirstRecordAt(applyChange(get().records, change), firstEntryStart);
     set({ ...deriveState(services, records), ...stateUpdate });
   }

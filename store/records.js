@@ -19,7 +19,7 @@ export function deriveState(services, records) {
 
 export function addFirstRecordAt(records, firstEntryStart) {
   const entries = firstEntryStart === null ? [] : [{ start: firstEntryStart }];
-  return { ...records, firstRecordAt: findFirstRecordAt({ ...records, entries }) };
+  return { ...records, firstEntryStart, firstRecordAt: findFirstRecordAt({ ...records, entries }) };
 }
 
 export function readRecentEntries({ database, getCurrentTime }, profile) {

@@ -17,16 +17,19 @@ export const BACKUP_SCHEMA_VERSION = 1;
 const MIN_INSTANT = Date.parse(MIN_DATE) - DAY_MS;
 const MAX_INSTANT = Date.parse(MAX_DATE) + 2 * DAY_MS;
 
+// `z.string().datetime()` would compile this pattern again for every value.
+const DATE_TIME_PATTERN = z.datetimeRegex({ offset: true });
+
 const id = z.string().min(1).max(200);
 const date = z
   .string()
   .date()
   .refine((value) => value >= MIN_DATE && value <= MAX_DATE);
-const instant = z
-  .string()
-  .datetime({ offset: true })
-  .transform(Date.parse)
-  .refine((value) => value >= MIN_INSTANT && value <= MAX_INSTANT);
+const instant = z.string().transform((text, context) => {
+  const value = DATE_TIME_PATTERN.test(text) ? Date.parse(text) : NaN;
+  if (!(value >= MIN_INSTANT && value <= MAX_INSTANT)) context.addIssue({ code: 'invalid_date' });
+  return value;
+});
 const minutes = z.number().int().min(0).max(MINUTES_PER_DAY);
 
 const profileSchema = z.object({

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import Chip from '../../components/Chip';
+import { useEvaluation, useProfile } from '../../context/AppContext';
 import { getLastPaymentDate } from '../../rules/limitText';
 import { colors } from '../../styles/colors';
 import { layout, spacing } from '../../styles/layout';
@@ -15,7 +16,9 @@ function formatDebts(debts, timeZone) {
   return debts.length === 1 ? `Owe ${owed} by ${date}` : `Owe ${owed}, first by ${date}`;
 }
 
-export default function AllowanceChips({ evaluation, profile }) {
+export default function AllowanceChips() {
+  const evaluation = useEvaluation();
+  const profile = useProfile();
   const navigation = useNavigation();
   const {
     remainingExtensionCount,

@@ -6,6 +6,7 @@ import HintText from '../../components/HintText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { MODE_LABELS, REST } from '../../constants/modes';
+import { useEvaluation, useProfile } from '../../context/AppContext';
 import { colors, MODE_COLORS } from '../../styles/colors';
 import { layout, MIN_TOUCH_SIZE } from '../../styles/layout';
 import { floorToMinutes } from '../../utils/duration';
@@ -13,7 +14,9 @@ import { formatDuration, formatRelativeTime } from '../../utils/format';
 import { isOnBreak } from './restCardContent';
 import StartedEarlierDialog from './StartedEarlierDialog';
 
-export default function CurrentModeRow({ evaluation, timeZone }) {
+export default function CurrentModeRow() {
+  const evaluation = useEvaluation();
+  const { timeZone } = useProfile();
   const [isAdjusting, setIsAdjusting] = useState(false);
   const { currentMode, currentModeStart, now } = evaluation;
   if (currentMode === null) {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +14,7 @@ const ICONS_BY_ROUTE = {
   Settings: 'settings-outline',
 };
 
-function NavigationBar() {
+export default function NavigationBar() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
@@ -34,8 +33,6 @@ function NavigationBar() {
     </View>
   );
 }
-
-export default memo(NavigationBar);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.bar },

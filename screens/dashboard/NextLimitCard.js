@@ -1,6 +1,7 @@
 import RingCard from '../../components/RingCard';
 import { LIMIT_LABELS } from '../../constants/limitLabels';
 import { REST } from '../../constants/modes';
+import { useEvaluation, useProfile } from '../../context/AppContext';
 import { findMostUrgentCountdown } from '../../rules/countdown';
 import { formatRuleSet } from '../../rules/ruleSet';
 import { colors } from '../../styles/colors';
@@ -25,7 +26,9 @@ function describeIdleState(evaluation, profile) {
 }
 
 /** Answers the driver's first question: when must I stop, or when can I go. */
-export default function NextLimitCard({ evaluation, profile }) {
+export default function NextLimitCard() {
+  const evaluation = useEvaluation();
+  const profile = useProfile();
   const { now, currentMode, driveAvailableAt } = evaluation;
   const formatInstant = (instant) => formatRelativeTime(instant, now, profile.timeZone);
   if (currentMode === null) return <RingCard {...describeIdleState(evaluation, profile)} />;

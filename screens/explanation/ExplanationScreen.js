@@ -1,5 +1,5 @@
 import Screen from '../../components/Screen';
-import { useAppState, useProfile } from '../../context/AppContext';
+import { useEvaluation, useProfile } from '../../context/AppContext';
 import { layout } from '../../styles/layout';
 import DebtDetails from './DebtDetails';
 import ExtensionDetails from './ExtensionDetails';
@@ -16,7 +16,7 @@ const CHIP_DETAILS = {
 /** Explains `route.params.topic`, which is a limit key or the topic of a dashboard chip. */
 export default function ExplanationScreen({ route }) {
   const { topic } = route.params;
-  const evaluation = useAppState((state) => state.evaluation);
+  const evaluation = useEvaluation();
   const profile = useProfile();
   const rule = getRule(profile, topic);
   const Details = CHIP_DETAILS[topic] ?? LimitDetails;
