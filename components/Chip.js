@@ -17,7 +17,7 @@ export default function Chip({ label, icon, color = colors.text, onPress, ...pro
     </View>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.label} {...props}>
+    <Touchable onPress={onPress} style={styles.control} {...props}>
       {pill}
     </Touchable>
   ) : (
@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   danger: { borderColor: colors.dangerBorder },
-  label: { flexShrink: 1 },
+  control: { flexShrink: 1, paddingVertical: 6 },
+  label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -36,32 +36,38 @@ export default function Dialog({
       onRequestClose={() => onClose?.()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView
-          contentContainerStyle={[styles.content, safeArea]}
-          keyboardShouldPersistTaps="handled"
-          bounces={false}
-        >
+        <View style={[styles.container, safeArea]}>
           <View style={styles.card}>
-            <View style={styles.heading}>
-              <IconBadge name={icon} size={56} color={iconColor} />
-              <AppText role="heading" variant="figure" style={layout.centeredText}>
-                {title}
-              </AppText>
-              {body && (
-                <HintText variant="body" style={layout.centeredText}>
-                  {body}
-                </HintText>
+            <ScrollView
+              tabIndex={0}
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              bounces={false}
+            >
+              <View style={styles.heading}>
+                <IconBadge name={icon} size={56} color={iconColor} />
+                <AppText role="heading" variant="figure" style={layout.centeredText}>
+                  {title}
+                </AppText>
+                {body && (
+                  <HintText variant="body" style={layout.centeredText}>
+                    {body}
+                  </HintText>
+                )}
+              </View>
+              {children}
+            </ScrollView>
+            <View style={styles.buttons}>
+              {confirmLabel && (
+                <Button label={confirmLabel} onPress={onConfirm} style={styles.confirm} />
+              )}
+              {onClose && onClose !== onConfirm && (
+                <Button variant="text" label={closeLabel} onPress={onClose} />
               )}
             </View>
-            {children}
-            {confirmLabel && (
-              <Button label={confirmLabel} onPress={onConfirm} style={styles.confirm} />
-            )}
-            {onClose && onClose !== onConfirm && (
-              <Button variant="text" label={closeLabel} onPress={onClose} />
-            )}
           </View>
-        </ScrollView>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -69,8 +75,8 @@ export default function Dialog({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  content: {
-    flexGrow: 1,
+  container: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
@@ -78,13 +84,16 @@ const styles = StyleSheet.create({
   card: {
     width: '100%',
     maxWidth: 380,
-    padding: spacing.lg,
-    gap: spacing.sm,
+    flexShrink: 1,
+    paddingVertical: spacing.lg,
     borderWidth: 1,
     borderColor: colors.accent,
     borderRadius: radii.dialog,
     backgroundColor: colors.field,
   },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   heading: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
-  confirm: { marginTop: spacing.xs },
+  buttons: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  confirm: { marginTop: spacing.sm },
 });

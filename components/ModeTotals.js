@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
   },
-  total: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

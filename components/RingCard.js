@@ -2,20 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../styles/colors';
 import { spacing } from '../styles/layout';
-import { formatDuration } from '../utils/format';
+import { formatDuration, insertNoBreakSpaces } from '../utils/format';
 import AppText from './AppText';
 import Card from './Card';
 import ProgressRing from './ProgressRing';
 
 // The ring cannot grow, so longer values such as "143:00" use smaller type.
-const VALUE_FONT_SIZES = { 4: 40, 5: 32, 6: 27, 7: 23 };
-
-const SPACE_IN_DATE_PATTERN = /\b([A-Z][a-z]{2}(?= \d)|\d+(?= (?:[A-Z][a-z]{2}|h|min)\b)) /g;
-
-/** Prevents a line break inside "Thu 03:50", "Sun 31 Jan" or "11 h". */
-function insertNoBreakSpaces(text) {
-  return text.replace(SPACE_IN_DATE_PATTERN, '$1\u00A0');
-}
+const VALUE_FONT_SIZES = { 4: 38, 5: 30, 6: 25, 7: 21 };
 
 /** The feature card: a duration in a ring beside a headline. It is red when `color` is danger. */
 export default function RingCard({

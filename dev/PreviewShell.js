@@ -15,7 +15,7 @@ const SWITCH_LABELS = {
 
 const STYLESHEET = `
   main { display: flex; flex: 1; justify-content: center; gap: 28px; padding: 16px; overflow: auto; background: #24272b; color: #e6e6e6; color-scheme: dark; font: 13px/1.4 system-ui, sans-serif; }
-  iframe { flex: none; width: 390px; height: 763px; padding: 47px 0 34px; border: 1px solid #444; border-radius: 44px; background: #000; }
+  iframe { flex: none; width: 390px; height: 763px; padding: 47px 0 34px; border: 1px solid #444; border-radius: 34px; background: #000; }
   aside { width: 300px; }
   h2 { margin: 16px 0 6px; font-size: 13px; }
   button { margin: 0 4px 4px 0; }

@@ -15,7 +15,11 @@ function getCurrentTime() {
 
 /** Returns the app's `services`, on real SQLite, and the `controls` that drive the stand-ins. */
 export function createPreviewServices() {
-  const database = createDatabase(openSqliteConnection);
+  let connection = null;
+  const database = createDatabase(async () => {
+    connection = await openSqliteConnection();
+    return connection;
+  });
   const alertScheduler = createFakeAlertScheduler({
     getCurrentTime,
     switches: readPreviewSettings().switches,
@@ -59,6 +63,12 @@ export function createPreviewServices() {
     setSwitches(switches) {
       writePreviewSettings({ switches: alertScheduler.setSwitches(switches) });
       simulateForeground();
+    },
+
+    /** Lets a test provoke a real database failure. */
+    async runSql(sql) {
+      await database.open();
+      await connection.execAsync(sql);
     },
 
     /** Replaces the database and sets the clock. The page must then be reloaded. */

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useActions, useAppState, useNow } from '../context/AppContext';
-import { describeLogInput } from '../store/logSlice';
+import { describeLogInput } from '../store/logQuerySlice';
 
 /**
  * Returns the `describeLog` result for a date range, kept current as the records and the clock

@@ -4,6 +4,7 @@ import { createSerialQueue } from '../utils/serialQueue';
 import { subscribeAlertScheduling } from './alertScheduling';
 import { createExportSlice } from './exportSlice';
 import { createLaunchSlice } from './launchSlice';
+import { createLogQuerySlice } from './logQuerySlice';
 import { createLogSlice } from './logSlice';
 import { createPermissionSlice } from './permissionSlice';
 import { createRestoreSlice } from './restoreSlice';
@@ -35,6 +36,7 @@ export function createAppStore(services) {
       ...INITIAL_STATE,
       ...createLaunchSlice(dependencies),
       ...createLogSlice(dependencies),
+      ...createLogQuerySlice(dependencies),
       ...createSettingsSlice(dependencies),
       ...createPermissionSlice(dependencies),
       ...createExportSlice(dependencies),

@@ -1,5 +1,4 @@
 import { MODE_LABELS, REST } from '../constants/modes';
-import { WEEK_MS } from '../constants/time';
 import { applyChange, invertChange } from '../rules/edits/change';
 import {
   changeMode,
@@ -10,16 +9,17 @@ import {
 } from '../rules/edits/entryEdits';
 import { removeLeaveDay, setLeaveDays } from '../rules/edits/leaveEdits';
 import { saveEntry, snapDraft } from '../rules/edits/saveEntry';
-import { describeLog, getDayInterval } from '../rules/log/describeLog';
-import { getHistoryStart } from '../rules/timeline/historyStart';
 import { saveWeekSoFar } from '../rules/weekSoFar/saveWeekSoFar';
-import { formatCount, formatTime } from '../utils/format';
-import { getDayStart, getLocalDate } from '../utils/timeZone';
+import { formatCount, formatDurationWithUnits, formatTime } from '../utils/format';
 import { addFirstRecordAt, deriveState } from './records';
 import { runWrite } from './runWrite';
 
-// What a rest counts as can depend on later records until its compensation debt expires.
-const LOOKAHEAD_MS = 8 * WEEK_MS;
+function formatModeChange({ countdowns }, mode) {
+  const restNeededMin = Math.max(...countdowns.map((countdown) => countdown.restNeededMin ?? 0));
+  return restNeededMin > 0
+    ? `Rest ended ${formatDurationWithUnits(restNeededMin)} too early`
+    : `${MODE_LABELS[mode]} started`;
+}
 
 /** Actions on entries, summaries and leave. Each edit resolves to `{ isSaved, error }`. */
 export function createLogSlice(dependencies) {
@@ -67,7 +67,9 @@ export function createLogSlice(dependencies) {
 
   return {
     selectMode: (mode) =>
-      commitEdit({ text: `${MODE_LABELS[mode]} started` }, (context) => changeMode(context, mode)),
+      commitEdit({ text: formatModeChange(get().evaluation, mode) }, (context) =>
+        changeMode(context, mode),
+      ),
 
     /** `original` is the entry or gap that `draft` was made from. See `saveEntry` for the options. */
     saveEntry(draft, { original = draft, ...options } = {}) {
@@ -116,31 +118,5 @@ export function createLogSlice(dependencies) {
         const undoChange = get().snackbar?.undoChange;
         if (undoChange) await commitChange(undoChange, { isActivityChange: false, snackbar: null });
       }),
-
-    /** Reads the input of `describeLog` for a date range. `now` must not exceed `recordsEnd`. */
-    async readLogInput(fromDate, toDate) {
-      const { records } = get();
-      const { timeZone } = records.profile;
-      const from = getHistoryStart(records.profile, getDayStart(fromDate, timeZone));
-      const recordsEnd = getDayInterval(toDate, timeZone).end + LOOKAHEAD_MS;
-      const historyDate = getLocalDate(from, timeZone);
-      return {
-        ...records,
-        entries: await database.readEntries(from, recordsEnd),
-        summaries: records.summaries.filter(({ date }) => date >= historyDate),
-        fromDate,
-        toDate,
-        recordsEnd,
-      };
-    },
-
-    async readLog(fromDate, toDate) {
-      return describeLogInput(await get().readLogInput(fromDate, toDate), get().now);
-    },
   };
-}
-
-/** Describes a result of `readLogInput` as it stands at `now`. */
-export function describeLogInput(input, now) {
-  return describeLog({ ...input, now: Math.min(now, input.recordsEnd) });
 }

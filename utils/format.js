@@ -112,3 +112,10 @@ export function formatSpokenDuration(durationMin) {
     ? minutes
     : `${formatCount(Math.floor(durationMin / 60), 'hour')} ${minutes}`;
 }
+
+const SPACE_IN_DATE_PATTERN = /\b([A-Z][a-z]{2}(?= \d)|\d+(?= (?:[A-Z][a-z]{2}|h|min)\b)) /g;
+
+/** Prevents a line break inside "Thu 03:50", "Sun 31 Jan" or "11 h". */
+export function insertNoBreakSpaces(text) {
+  return text.replace(SPACE_IN_DATE_PATTERN, '$1\u00A0');
+}

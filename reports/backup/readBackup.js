@@ -17,11 +17,17 @@ function parseJson(text) {
   }
 }
 
-function describeIssue({ path, received }) {
+function describeProblem({ received, code, validation }) {
+  if (received === 'undefined') return 'missing';
+  if (code === 'invalid_date') return 'not a time such as 2027-01-13T06:00:00Z';
+  return validation === 'date' ? 'not a date such as 2027-01-13' : 'not valid';
+}
+
+function describeIssue({ path, ...issue }) {
   const [collection, index] = path;
   const location = typeof index === 'number' ? ` in item ${index + 1} of “${collection}”` : '';
   const field = path.findLast((key) => typeof key === 'string');
-  return `“${field}” is ${received === 'undefined' ? 'missing' : 'not valid'}${location}.`;
+  return `“${field}” is ${describeProblem(issue)}${location}.`;
 }
 
 /** Returns `{ backup }` with sorted collections, or `{ error: { title, cause } }`. */
@@ -29,7 +35,7 @@ export function parseBackup(text, now) {
   const json = parseJson(text);
   if (json === undefined)
     return createUnreadableResult('The file is damaged or is not a JSON file.');
-  if (!Number.isInteger(json?.schemaVersion))
+  if (json?.schemaVersion === undefined)
     return createUnreadableResult('This is not a Hourhaul backup.');
   if (json.schemaVersion > BACKUP_SCHEMA_VERSION) {
     const cause = 'Update Hourhaul on this phone, then restore again. Nothing changed.';

@@ -44,7 +44,10 @@ test.each([
 test.each([
   [{ mode: 'SLEEP' }, '“mode” is not valid in item 1 of “entries”.'],
   [{ start: undefined }, '“start” is missing in item 1 of “entries”.'],
-  [{ start: '2027-01-04T06:00:00' }, '“start” is not valid in item 1 of “entries”.'],
+  [
+    { start: '2027-01-04T06:00:00' },
+    '“start” is not a time such as 2027-01-13T06:00:00Z in item 1 of “entries”.',
+  ],
   [{ id: 'entry-2' }, 'Two entries have the same id.'],
   [{ end: null }, 'The entry from Mon 4 Jan, 06:00 has no end, but later entries follow it.'],
   [

@@ -75,7 +75,7 @@ export function saveEntry(context, draft, { shouldTrimConflicts, shouldFillGaps 
 }
 
 /** Returns the boundary among `boundaries` that lies in the minute of a typed `instant`, if any. */
-export function snapInstant(instant, boundaries) {
+function snapInstant(instant, boundaries) {
   return (
     boundaries.find((boundary) => boundary !== null && getMinuteStart(boundary) === instant) ??
     instant

@@ -71,7 +71,7 @@ function listShifts({ shifts }) {
     .map(({ start, rest }) => ({ start, end: rest && rest.mode !== UNTIMED ? rest.start : null }));
 }
 
-export function hasRecords(day) {
+function hasRecords(day) {
   return day.leaveDay !== null || day.items.some(({ mode }) => mode !== GAP);
 }
 

@@ -55,6 +55,7 @@ function isDebtLate({ paidAt, deadline, isWaived }, now) {
 
 export function findCompensationInfringements(timeline, ledger) {
   return ledger.debts
+    .filter((debt) => debt.reducedRest.end > (timeline.profile.ruleSetChangedAt ?? -Infinity))
     .filter((debt) => isDebtLate(debt, timeline.now))
     .map((debt) => createInfringement('compensation', debt.deadline, debt.owedMs));
 }

@@ -166,3 +166,11 @@ test('a rest that is the only weekly rest of its fixed week does not become comp
 
   expect(evaluateRules(input).weeklyRests).toHaveLength(3);
 });
+
+test('a debt from before a change of rule set stays listed but is no infringement', () => {
+  const profile = { ruleSetChangedAt: Date.parse('2027-01-12T00:00Z') };
+  const input = buildRuleInput(`R40:00 3x(${REGULAR_WEEK}) W0:10`, { ...SATURDAY, profile });
+
+  expect(listDebts(input)).toHaveLength(1);
+  expect(countInfringements(input, 'compensation')).toBe(0);
+});

@@ -90,9 +90,7 @@ function applyReducedWeeklyRest(timeline, ledger, recordIndex) {
   if (optionalContext) payFromDailyRest(ledger, record, optionalContext.laterReductionCount);
   if (record.paidDebts.length > 0) return;
 
-  const { profile } = timeline;
-  const hasDebt = !record.isOpen && record.rest.end > (profile.ruleSetChangedAt ?? -Infinity);
-  const debt = hasDebt ? createDebt(profile, record.rest) : null;
+  const debt = record.isOpen ? null : createDebt(timeline.profile, record.rest);
   addWeeklyRest(ledger, record, { isRegular: false, debt });
 }
 

@@ -5,7 +5,7 @@ import Chip from '../../components/Chip';
 import { useEvaluation, useProfile } from '../../context/AppContext';
 import { getLastPaymentDate } from '../../rules/limitText';
 import { colors } from '../../styles/colors';
-import { layout, spacing } from '../../styles/layout';
+import { spacing } from '../../styles/layout';
 import { sumBy } from '../../utils/array';
 import { formatDayAndMonth, formatDuration } from '../../utils/format';
 
@@ -34,7 +34,7 @@ export default function AllowanceChips() {
   );
 
   return (
-    <View style={[layout.wrappingRow, styles.chips]}>
+    <View style={styles.chips}>
       {renderChip('extensions', `10h days left: ${remainingExtensionCount}`)}
       {renderChip('reductions', `9h rests left: ${remainingReducedRestCount}`)}
       {debts.length > 0 &&
@@ -50,5 +50,5 @@ export default function AllowanceChips() {
 
 const styles = StyleSheet.create({
   // The chips' touch areas already include the vertical spacing.
-  chips: { marginVertical: -spacing.sm, columnGap: spacing.xs },
+  chips: { flexDirection: 'row', marginVertical: -spacing.sm, columnGap: spacing.xs },
 });

@@ -8,7 +8,7 @@ import Touchable from '../../components/Touchable';
 import { MODE_LABELS, REST } from '../../constants/modes';
 import { useEvaluation, useProfile } from '../../context/AppContext';
 import { colors, MODE_COLORS } from '../../styles/colors';
-import { layout, MIN_TOUCH_SIZE } from '../../styles/layout';
+import { layout, MIN_TOUCH_SIZE, spacing } from '../../styles/layout';
 import { floorToMinutes } from '../../utils/duration';
 import { formatDuration, formatRelativeTime } from '../../utils/format';
 import { isOnBreak } from './restCardContent';
@@ -31,7 +31,7 @@ export default function CurrentModeRow() {
   const label = currentMode === REST ? restLabel : MODE_LABELS[currentMode];
   return (
     <View style={[layout.row, styles.row]}>
-      <View accessible style={[layout.fill, layout.baselineRow]}>
+      <View accessible style={[layout.baselineRow, styles.status]}>
         <AppText variant="section" color={MODE_COLORS[currentMode]} testID="current-mode">
           {label} {formatDuration(floorToMinutes(now - currentModeStart))}
         </AppText>
@@ -48,5 +48,6 @@ export default function CurrentModeRow() {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE },
+  status: { flex: 1, paddingVertical: spacing.xs },
   button: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });

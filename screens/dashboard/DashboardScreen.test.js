@@ -15,6 +15,7 @@ import {
   renderWithServices,
   typeText,
 } from '../../dev/testing/renderApp';
+import { REDUCED_REST_DAY } from '../../dev/testing/shiftPatterns';
 import { colors } from '../../styles/colors';
 
 const GB = { ruleSet: 'GB' };
@@ -159,4 +160,12 @@ test('a row opens the entries that counted since the last break', async () => {
   expect(screen.getAllByText(/^\d\d:\d\d–/).map(({ props }) => props.children)).toEqual([
     '07:45–09:45',
   ]);
+});
+
+test('a tap that cuts a required rest short says so beside Undo', async () => {
+  await renderApp(buildRuleInput(`3x(${REDUCED_REST_DAY}) A10:00 R10:00`));
+
+  await pressControl('radio', 'Driving');
+
+  expect(screen.getByText('Rest ended 1 h too early')).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ export default function WeekHeader({ week }) {
           ? 'This week'
           : `${formatDayAndMonth(week.startDate)} – ${formatDateWithYear(lastDate)}`}
       </AppText>
-      <View style={layout.wrappingRow}>
+      <View style={layout.columns}>
         {renderTotal('Driving', week.driveMin, WEEKLY_DRIVING_LIMIT_MS)}
         {!isDomestic(profile) &&
           renderTotal('Fortnight', week.fortnightDriveMin, FORTNIGHT_DRIVING_LIMIT_MS)}

@@ -7,7 +7,7 @@ import IconBadge from '../../components/IconBadge';
 import Statistic from '../../components/Statistic';
 import { colors } from '../../styles/colors';
 import { layout, spacing } from '../../styles/layout';
-import { formatDuration } from '../../utils/format';
+import { formatDuration, insertNoBreakSpaces } from '../../utils/format';
 import { formatFailureReason, formatMargin } from './planText';
 
 export default function PlanSummaryCard({ plan: { failure, arriveAt, margin }, formatInstant }) {
@@ -22,14 +22,14 @@ export default function PlanSummaryCard({ plan: { failure, arriveAt, margin }, f
           color={failure ? colors.accent : colors.success}
         />
         <View style={layout.fill}>
-          <AppText variant="headline">{headline}</AppText>
+          <AppText variant="headline">{insertNoBreakSpaces(headline)}</AppText>
           <HintText color={colors.featureText}>
             {failure ? formatFailureReason(failure) : formatMargin(margin)}
           </HintText>
         </View>
       </View>
       {failure && (
-        <View style={layout.wrappingRow}>
+        <View style={layout.columns}>
           <Statistic label="Rest needed" value={formatDuration(failure.requiredRestMin)} />
           <Statistic label="Resume" value={formatInstant(failure.resumeAt)} />
           <Statistic label="Home" value={formatInstant(arriveAt)} />

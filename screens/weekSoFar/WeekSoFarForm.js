@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Fragment, useRef, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,7 @@ import { sumBy } from '../../utils/array';
 import { addDays, getWeekStartDate } from '../../utils/calendarDate';
 import { formatDate, formatDuration } from '../../utils/format';
 import DayTotalsCard from './DayTotalsCard';
+import { useSheetScrolling } from './useSheetScrolling';
 import { useWeekSoFarForm } from './useWeekSoFarForm';
 import WeeklyRestCard from './WeeklyRestCard';
 
@@ -40,23 +41,14 @@ export default function WeekSoFarForm({ initialDate, onClose }) {
   const insets = useSafeAreaInsets();
   const { values, parsedForm, error, isSaving, changeValue, submitForm } = useWeekSoFarForm();
   const [expandedDate, setExpandedDate] = useState(initialDate);
-  const scrollRef = useRef(null);
-  const cardOffsets = useRef({});
+  const { scrollRef, contentRef, scrollToCard, recordCardOffset } = useSheetScrolling(expandedDate);
   const findShift = (index) =>
     parsedForm.shifts.find(({ day }) => day.date === values.days[index].date);
   const getErrorField = (date) => (error?.date === date ? error.field : null);
 
-  // A card at the top of the list stays clear of the keyboard. A null date is the weekly rest.
-  const scrollToCard = (date) => scrollRef.current.scrollTo({ y: cardOffsets.current[date] ?? 0 });
-
   function revealCard(date) {
     setExpandedDate(date);
     scrollToCard(date);
-  }
-
-  function recordCardOffset(date, { nativeEvent }) {
-    cardOffsets.current[date] = nativeEvent.layout.y - spacing.sm;
-    if (date === expandedDate) scrollToCard(date);
   }
 
   function saveWeek() {
@@ -100,27 +92,29 @@ export default function WeekSoFarForm({ initialDate, onClose }) {
       <View style={layout.fill}>
         <BottomSheetScrollView
           ref={scrollRef}
-          contentContainerStyle={styles.content}
+
           keyboardShouldPersistTaps="handled"
         >
-          <HintText>Put each shift’s totals on the day it began. Skip days off.</HintText>
-          {!isDomestic(profile) && (
-            <WeeklyRestCard
-              values={values.weeklyRest}
-              interval={parsedForm.weeklyRest}
-              errorField={getErrorField(null)}
-              onChange={(field, value) => changeValue(`weeklyRest.${field}`, value)}
-            />
-          )}
-          {groupDaysByWeek(values.days, profile.weekStartDay).map(({ title, dayIndexes }) => (
-            <Fragment key={title}>
-              <SectionTitle
-                title={title}
-                detail={`Driving ${formatDuration(sumBy(dayIndexes, (index) => findShift(index)?.summary.driveMin ?? 0))}`}
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            <HintText>Put each shift’s totals on the day it began. Skip days off.</HintText>
+            {!isDomestic(profile) && (
+              <WeeklyRestCard
+                values={values.weeklyRest}
+                interval={parsedForm.weeklyRest}
+                errorField={getErrorField(null)}
+                onChange={(field, value) => changeValue(`weeklyRest.${field}`, value)}
               />
-              {dayIndexes.map(renderDay)}
-            </Fragment>
-          ))}
+            )}
+            {groupDaysByWeek(values.days, profile.weekStartDay).map(({ title, dayIndexes }) => (
+              <Fragment key={title}>
+                <SectionTitle
+                  title={title}
+                  detail={`Driving ${formatDuration(sumBy(dayIndexes, (index) => findShift(index)?.summary.driveMin ?? 0))}`}
+                />
+                {dayIndexes.map(renderDay)}
+              </Fragment>
+            ))}
+          </View>
         </BottomSheetScrollView>
         <Snackbar />
       </View>
