@@ -2,7 +2,7 @@
 // `formatInstant` argument formats an instant for the moment at which the text is read.
 import { LIMIT_LABELS } from '../constants/limitLabels';
 import { formatDuration, formatDurationWithUnits } from '../utils/format';
-import { getLocalDate } from '../utils/timeZone';
+import { getLocalDate, roundUpToMinute } from '../utils/timeZone';
 
 const DRIVING_LIMIT_KEYS = ['dailyDriving', 'weeklyDriving', 'fortnightDriving'];
 const SHORTFALL_KEYS = ['dailyRest', 'workBreakTotal', 'weeklyRestPattern'];
@@ -30,7 +30,8 @@ export function formatLimitDeadline(limitKey, dueAt, formatInstant) {
 
 /** Returns what clears the limit, such as "Take 30 min." */
 export function formatLimitRemedy({ limitKey, requiredRestMin, clearsAt }, formatInstant) {
-  if (!requiredRestMin) return `You can start again from ${formatInstant(clearsAt)}.`;
+  if (!requiredRestMin)
+    return `You can start again from ${formatInstant(roundUpToMinute(clearsAt))}.`;
   const duration = formatDurationWithUnits(requiredRestMin);
   return LIMIT_LABELS[limitKey].isStop ? `Take ${duration}.` : `Then rest for ${duration}.`;
 }

@@ -51,6 +51,11 @@ export function getMinuteStart(instant) {
   return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
 
+/** A displayed time from which something is allowed rounds up, so that it is never early. */
+export function roundUpToMinute(instant) {
+  return Math.ceil(instant / MINUTE_MS) * MINUTE_MS;
+}
+
 export function getUtcOffsetMs(instant, timeZone) {
   // Intl calls are slow on Hermes. Only a UTC day with a transition needs a lookup per minute.
   const { getOffsetMs } = getZoneCache(timeZone);

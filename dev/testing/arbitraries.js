@@ -20,8 +20,11 @@ function createActivityArbitrary(mode, maxMin, thresholdsMin) {
     .tuple(fc.constantFrom(...thresholdsMin), fc.constantFrom(0, 0, -1, 1))
     .map(([thresholdMin, offsetMin]) => thresholdMin + offsetMin);
   return fc
-    .oneof(nearThreshold, fc.integer({ min: 1, max: maxMin }))
-    .map((durationMin) => [mode, formatDuration(durationMin)]);
+    .tuple(
+      fc.oneof(nearThreshold, fc.integer({ min: 1, max: maxMin })),
+      fc.constantFrom('', '', '', ':17'),
+    )
+    .map(([durationMin, seconds]) => [mode, formatDuration(durationMin) + seconds]);
 }
 
 const shiftArbitrary = fc.array(

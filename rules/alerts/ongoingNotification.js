@@ -2,6 +2,7 @@
 import { LIMIT_LABELS, REST_TYPE_LABELS } from '../../constants/limitLabels';
 import { REGULAR_WEEKLY_REST_MS } from '../../constants/limits';
 import { REST } from '../../constants/modes';
+import { roundUpToMinute } from '../../utils/timeZone';
 import { findCountdown, findMostUrgentCountdown, listDueCountdowns } from '../countdown';
 import { formatLimitDeadline, formatLimitInstruction, formatLimitRemedy } from '../limitText';
 
@@ -56,11 +57,11 @@ function planRestNotification(evaluation, createFormatter) {
     const sentences = events
       .filter(({ at }) => at > shownAt)
       .slice(0, 2)
-      .map(({ label, at }) => `${label} at ${formatInstant(at)}.`);
+      .map(({ label, at }) => `${label} at ${formatInstant(roundUpToMinute(at))}.`);
     return {
       title:
         shownAt < driveAvailableAt
-          ? `Drive again at ${formatInstant(driveAvailableAt)}`
+          ? `Drive again at ${formatInstant(roundUpToMinute(driveAvailableAt))}`
           : `Resting since ${formatInstant(currentModeStart)}`,
       body: sentences.join(' ') || 'Tap a mode when you start again.',
     };

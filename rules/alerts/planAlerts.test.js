@@ -170,6 +170,10 @@ describe('the ongoing notification', () => {
     );
   });
 
+  test('rounds the end of a rest up to the minute', () => {
+    expect(planFromLog('D4:30:10 R0:00').ongoing.text.title).toBe('Drive again at 11:16');
+  });
+
   test('is absent after a regular weekly rest', () => {
     expect(planFromLog('D1:00 R45:00').ongoing.text).toBeNull();
   });

@@ -3,6 +3,7 @@ import { REST_TYPE_LABELS } from '../../constants/limitLabels';
 import { REST } from '../../constants/modes';
 import { DAY_MS, SECOND_MS } from '../../constants/time';
 import { formatDuration, formatDurationWithUnits } from '../../utils/format';
+import { roundUpToMinute } from '../../utils/timeZone';
 
 function createMilestoneNotice(milestone, evaluation, createFormatter) {
   const { type, at, durationMin, driveMin, validUntil } = milestone;
@@ -12,7 +13,9 @@ function createMilestoneNotice(milestone, evaluation, createFormatter) {
   if (validUntil)
     sentences.push(`It pays what you owe if it ends before ${createFormatter(at)(validUntil)}.`);
   if (at < evaluation.driveAvailableAt) {
-    sentences.push(`No driving until ${createFormatter(at)(evaluation.driveAvailableAt)}.`);
+    sentences.push(
+      `No driving until ${createFormatter(at)(roundUpToMinute(evaluation.driveAvailableAt))}.`,
+    );
   }
   return {
     limitKey: `${type}Complete`,

@@ -1,6 +1,10 @@
 import { MINUTE_MS } from '../../constants/time';
 import { parseDurationMs } from '../../dev/activityLog';
-import { appendActivities, buildRuleInput } from '../../dev/testing/buildRuleInput';
+import {
+  appendActivities,
+  buildRuleInput,
+  getMondayInstant,
+} from '../../dev/testing/buildRuleInput';
 import { countInfringements, formatActivities } from '../../dev/testing/ruleQueries';
 import {
   NINE_HOUR_DAY,
@@ -72,6 +76,10 @@ test('3 hours with 1 hour of daily driving left runs out', () => {
     requiredRestMin: 540,
     resumeAt: Date.parse('2027-01-05T02:30Z'),
   });
+});
+
+test('an open break that began between minutes ends on the next whole minute', () => {
+  expect(planFromLog('D4:29:40 R0:20', '2:00').steps[0].end).toBe(getMondayInstant('11:15'));
 });
 
 test('GB duty resumes 24 hours after the day began', () => {

@@ -27,8 +27,11 @@ const generatedInputArbitrary = fc
 const isStopLimit = ({ limitKey }) => limitKey !== 'averageWork';
 
 function isLawful(input) {
-  const { countdowns, compensationDebts } = evaluateRules(input);
+  const { countdowns, compensationDebts, currentMode } = evaluateRules(input);
+  // A gap does not merge with recorded rest, so any entry ends an assumed rest that is too short.
+  const hasShortAssumedRest = currentMode === null && countdowns.some((row) => row.restNeededMin);
   return (
+    !hasShortAssumedRest &&
     findInfringements(input).filter(isStopLimit).length === 0 &&
     countdowns.filter(isStopLimit).every(({ remainingMin }) => remainingMin >= 0) &&
     compensationDebts.every(({ lastChance }) => lastChance.latestStartAt >= input.now)

@@ -3,20 +3,27 @@
 import { DRIVE, REST } from '../../constants/modes';
 import { sortBy } from '../../utils/array';
 import { getDurationMs } from '../../utils/duration';
+import { roundUpToMinute } from '../../utils/timeZone';
 import { simulateMode, simulateRequiredRest } from '../driveAvailability';
 import { listPauseOptions } from './pauseOptions';
 import { findNextLimit, listBlockingLimits } from './plannerLimits';
 
 /** Lists the lawful ways to end the pause that begins in `state`, shortest first. */
 function listPauses(state, strategy) {
-  const listLimits = (limitState) => listBlockingLimits(limitState, strategy);
+  // The driver reads the end of a rest that is already open from a clock without seconds.
+  const roundEnd = (instant) => (state.timeline.openRest ? roundUpToMinute(instant) : instant);
+  const listLimits = (limitState) =>
+    listBlockingLimits(limitState, strategy).map((limit) => ({
+      ...limit,
+      clearsAt: roundEnd(limit.clearsAt),
+    }));
   const shortest = simulateRequiredRest(state, listLimits);
   const isEarlyRestAllowed = strategy.isEarlyRestAllowed && shortest.awaitedLimits.length > 0;
   const pausesByEnd = new Map([[shortest.state.timeline.now, shortest]]);
 
   for (const option of listPauseOptions(shortest.state, { ...strategy, isEarlyRestAllowed })) {
     if (pausesByEnd.has(option.clearsAt)) continue;
-    const extendedState = simulateMode(shortest.state, REST, option.clearsAt);
+    const extendedState = simulateMode(shortest.state, REST, roundEnd(option.clearsAt));
     const pause = simulateRequiredRest(extendedState, listLimits);
     const awaitedLimits = [...shortest.awaitedLimits, option, ...pause.awaitedLimits];
     pausesByEnd.set(pause.state.timeline.now, { state: pause.state, awaitedLimits });

@@ -37,6 +37,7 @@ test.each([
     /0:25to go.*Drive again at 11:15Then 5:30 of driving is left today, using a 10h day/,
   ],
   ['2x(D4:30 R0:45) D1:00 R2:00', {}, /7:00to go.*Drive again at Tue 02:30/],
+  ['D4:29:40 R0:20', {}, /Drive again at 11:15/],
   ['D4:00 R9:30', {}, /1:30to go.*You can drive now/],
   ['D4:00 R46:00', {}, /46:00rested.*Fully rested/],
   ['D4:00 R2:00', GB, /New day from Tue 06:00/],

@@ -48,7 +48,7 @@ export function formatCountdownDetail(countdown, profile, now) {
     `of ${formatDuration(limitMin)}`,
     Number.isInteger(untilExtensionMin) && `${formatDuration(untilExtensionMin)} to 9h`,
     Number.isInteger(remainingWithAvailabilityMin) &&
-      `${formatDuration(remainingWithAvailabilityMin)} with availability`,
+      `${formatRemaining(remainingWithAvailabilityMin).toLowerCase()} with availability`,
     isWeeklyTotal && profile.weekStartDay !== MONDAY && 'not the legal Monday week',
   ]
     .filter(Boolean)

@@ -8,6 +8,7 @@ import {
 import { colors } from '../../styles/colors';
 import { ceilToMinutes } from '../../utils/duration';
 import { formatDuration } from '../../utils/format';
+import { roundUpToMinute } from '../../utils/timeZone';
 import { getStateColor } from './countdownText';
 
 function getValueCaption(remainingMin) {
@@ -50,17 +51,18 @@ export function describeRunningLimit(countdown, now, formatInstant) {
 function describePausedText(countdown, formatInstant) {
   const { limitKey, remainingMin, restNeededMin, latestStartAt, hasStarted, clearsAt } = countdown;
   const remedy = formatLimitRemedy(countdown, formatInstant);
+  const clearTime = formatInstant(roundUpToMinute(clearsAt));
   if (restNeededMin) {
     const timing = remainingMin < 0 ? 'late' : 'in time';
     return {
-      title: `Rest until ${formatInstant(clearsAt)}`,
+      title: `Rest until ${clearTime}`,
       body: `You stopped ${timing}. ${formatDuration(restNeededMin)} is still to take.`,
     };
   }
   if (remainingMin <= 0)
     return {
       title: formatLimitStatus(limitKey, remainingMin),
-      body: `Resting clears it at ${formatInstant(clearsAt)}.`,
+      body: `Resting clears it at ${clearTime}.`,
     };
   if (latestStartAt && hasStarted)
     return { title: formatLimitDeadline(limitKey, latestStartAt, formatInstant), body: remedy };

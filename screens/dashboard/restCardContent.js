@@ -4,6 +4,7 @@ import { findCountdown } from '../../rules/countdown';
 import { colors } from '../../styles/colors';
 import { ceilToMinutes, floorToMinutes } from '../../utils/duration';
 import { formatDuration, formatDurationWithUnits } from '../../utils/format';
+import { roundUpToMinute } from '../../utils/timeZone';
 import { getStateColor } from './countdownText';
 
 const REGULAR_TYPES = { reducedDailyRest: 'dailyRest', reducedWeeklyRest: 'weeklyRest' };
@@ -91,10 +92,11 @@ function describeEuropeanRest(evaluation, formatInstant) {
 /** Returns RingCard props for the open rest. */
 export function describeOpenRest(evaluation, formatInstant) {
   const { now, currentModeStart } = evaluation;
+  const formatRestEnd = (instant) => formatInstant(roundUpToMinute(instant));
   const dailyDuty = findCountdown(evaluation, 'dailyDuty');
   const { targetAt, ...text } = dailyDuty
-    ? describeDomesticRest(evaluation, dailyDuty, formatInstant)
-    : describeEuropeanRest(evaluation, formatInstant);
+    ? describeDomesticRest(evaluation, dailyDuty, formatRestEnd)
+    : describeEuropeanRest(evaluation, formatRestEnd);
 
   const elapsedMs = now - currentModeStart;
   const ring =
