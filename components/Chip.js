@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../styles/colors';
 import { radii, spacing } from '../styles/layout';
+import { insertNoBreakSpaces } from '../utils/format';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -11,13 +12,13 @@ export default function Chip({ label, icon, color = colors.text, onPress, ...pro
   const pill = (
     <View style={[styles.pill, color === colors.danger && styles.danger]}>
       <AppText variant="tag" color={color} style={styles.label}>
-        {label}
+        {insertNoBreakSpaces(label)}
       </AppText>
       {icon && <Icon name={icon} size={13} color={color} />}
     </View>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.control} {...props}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.control} {...props}>
       {pill}
     </Touchable>
   ) : (

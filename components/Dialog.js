@@ -44,6 +44,7 @@ export default function Dialog({
               contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
               bounces={false}
+              persistentScrollbar
             >
               <View style={styles.heading}>
                 <IconBadge name={icon} size={56} color={iconColor} />

@@ -5,12 +5,12 @@ import AppText from './AppText';
 import HintText from './HintText';
 
 /** A labelled figure on a feature card. */
-export default function Statistic({ label, value, suffix, color }) {
+export default function Statistic({ label, value, suffix, color, variant = 'figure' }) {
   return (
     <View accessible style={styles.statistic}>
       <HintText color={colors.featureText}>{label}</HintText>
       <View style={styles.value}>
-        <AppText variant="figure" color={color}>
+        <AppText variant={variant} color={color}>
           {value}
         </AppText>
         {suffix && <HintText color={colors.featureText}>{suffix}</HintText>}

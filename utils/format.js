@@ -113,9 +113,10 @@ export function formatSpokenDuration(durationMin) {
     : `${formatCount(Math.floor(durationMin / 60), 'hour')} ${minutes}`;
 }
 
-const SPACE_IN_DATE_PATTERN = /\b([A-Z][a-z]{2}(?= \d)|\d+(?= (?:[A-Z][a-z]{2}|h|min)\b)) /g;
+const NO_BREAK_SPACE_PATTERN =
+  /\b((?:[A-Z][a-z]{2}|left:)(?= \d)|\d+(?= (?:[A-Z][a-z]{2}|h|min)\b)) /g;
 
-/** Prevents a line break inside "Thu 03:50", "Sun 31 Jan" or "11 h". */
+/** Prevents a line break inside "Thu 03:50", "Sun 31 Jan", "11 h" or "left: 2". */
 export function insertNoBreakSpaces(text) {
-  return text.replace(SPACE_IN_DATE_PATTERN, '$1\u00A0');
+  return text.replace(NO_BREAK_SPACE_PATTERN, '$1\u00A0');
 }

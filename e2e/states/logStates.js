@@ -57,6 +57,7 @@ export const LOG_STATES = {
     'Mid-shift',
     'Plan',
     fillFields({ 'Driving needed': '5:20' }),
+    selectOption('Leave now'),
     PLAN_RESULT,
   ),
   'plan-later': createState(
@@ -64,6 +65,12 @@ export const LOG_STATES = {
     'Plan',
     fillFields({ 'Driving needed': '11:00' }),
     selectOption('Leave later'),
+  ),
+  'plan-early-rest': createState(
+    { log: '' },
+    'Plan',
+    fillFields({ 'Driving needed': '11:00' }),
+    (app) => app.toggleSwitch('Get home 0:45 sooner'),
   ),
   'plan-over': createState(
     'Over a limit',

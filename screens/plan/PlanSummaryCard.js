@@ -30,9 +30,13 @@ export default function PlanSummaryCard({ plan: { failure, arriveAt, margin }, f
       </View>
       {failure && (
         <View style={layout.columns}>
-          <Statistic label="Rest needed" value={formatDuration(failure.requiredRestMin)} />
-          <Statistic label="Resume" value={formatInstant(failure.resumeAt)} />
-          <Statistic label="Home" value={formatInstant(arriveAt)} />
+          <Statistic
+            variant="section"
+            label="Rest needed"
+            value={formatDuration(failure.requiredRestMin)}
+          />
+          <Statistic variant="section" label="Resume" value={formatInstant(failure.resumeAt)} />
+          <Statistic variant="section" label="Home" value={formatInstant(arriveAt)} />
         </View>
       )}
     </Card>

@@ -46,7 +46,7 @@ function formatRestDetail({
 export function describeStep(step) {
   const duration = formatStepDuration(step);
   if (step.mode === DRIVE) return { title: `Drive ${duration}`, detail: formatDriveDetail(step) };
-  const label = REST_TYPE_LABELS[step.restType];
+  const label = REST_TYPE_LABELS[step.restType.startsWith('break') ? 'break' : step.restType];
   return {
     title: step.isContinuation ? `${label}, ${duration} more` : `${label} ${duration}`,
     detail: formatRestDetail(step),
