@@ -4,6 +4,7 @@ import { createRandomId, getDeviceTimeZone } from '../services/device.service';
 import { openSqliteConnection } from '../services/sqlite.service';
 import BrowserCalendar from './BrowserCalendar';
 import { browserFileService } from './browserFileService';
+import { waitForStorageRelease } from './browserStorage';
 import { createFakeAlertScheduler } from './fakeAlertScheduler';
 import { readPreviewSettings, writePreviewSettings } from './previewSettings';
 import { buildSample } from './sampleLogs';
@@ -17,6 +18,7 @@ function getCurrentTime() {
 export function createPreviewServices() {
   let connection = null;
   const database = createDatabase(async () => {
+    await waitForStorageRelease();
     connection = await openSqliteConnection();
     return connection;
   });

@@ -2,7 +2,6 @@ import { FULL_BREAK_MS, MIN_WORK_BREAK_MS, REGULAR_DAILY_REST_MS } from '../../c
 import { findPartitionIndex, sumBy } from '../../utils/array';
 import { ceilToMinutes, getDurationMs } from '../../utils/duration';
 import { listDrivingPeriods } from '../driving/continuousDriving';
-import { listSplitParts } from '../rest/classifyDailyRests';
 import { isReducedSoFar } from '../rest/dailyRest';
 
 const DAILY_REST_TYPES = {
@@ -23,7 +22,7 @@ function getShiftEndType(record, compensationMs) {
 
 function getBreakType(shift, segment) {
   if (getDurationMs(segment) < MIN_WORK_BREAK_MS) return 'shortBreak';
-  if (listSplitParts(shift)[0] === segment) return 'splitRestFirstPart';
+  if (shift.splitParts[0] === segment) return 'splitRestFirstPart';
   const periods = listDrivingPeriods(shift);
   if (periods.some(({ firstPart }) => firstPart === segment)) return 'breakFirstPart';
   const isClosingBreak = periods.some(({ closingBreak }) => closingBreak === segment);

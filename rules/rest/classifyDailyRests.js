@@ -6,7 +6,6 @@ import {
   REGULAR_DAILY_REST_MS,
   SPLIT_REST_FIRST_PART_MS,
 } from '../../constants/limits';
-import { REST } from '../../constants/modes';
 import { DAY_MS } from '../../constants/time';
 import { getOverlapMs } from '../../utils/duration';
 
@@ -16,16 +15,8 @@ function getRestType(restMs, hasSplitPart) {
   return hasSplitPart ? 'split' : 'reduced';
 }
 
-/** Lists the rests inside a shift that are long enough to be the first part of a split rest. */
-export function listSplitParts(shift) {
-  const minDurationMs = SPLIT_REST_FIRST_PART_MS;
-  return shift.segments.filter(
-    (segment) => segment.end - segment.start >= minDurationMs && segment.mode === REST,
-  );
-}
-
 function listPeriods(shift, rest) {
-  const splitParts = listSplitParts(shift).filter((part) => part.start < rest.start);
+  const splitParts = shift.splitParts.filter((part) => part.start < rest.start);
   const periods = [];
   for (let start = shift.start; start < rest.start; start += DAY_MS) {
     const interval = { start, end: start + DAY_MS };

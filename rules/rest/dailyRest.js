@@ -12,7 +12,6 @@ import { ceilToMinutes, getDurationMs, getOverlapMs } from '../../utils/duration
 import { createCountdown } from '../countdown';
 import { createInfringement } from '../infringement';
 import { GAP } from '../timeline/segment';
-import { listSplitParts } from './classifyDailyRests';
 import { getActiveRecord, getDailyBaseMs } from './restLedger';
 
 function getLatestStart(periodStart, restMs) {
@@ -46,7 +45,7 @@ function getCurrentPeriod({ currentShift }, ledger) {
     isReducedSoFar(activeRecord) && ledger.settled.reductions.length + 1 >= MAX_REDUCTION_COUNT;
   return {
     start: period.start,
-    hasSplitPart: listSplitParts(currentShift).length > 0,
+    hasSplitPart: currentShift.splitParts.length > 0,
     hasReductionLeft: period.hasReductionLeft && !isLastReductionPending,
   };
 }

@@ -1,4 +1,11 @@
+import { SPLIT_REST_FIRST_PART_MS } from '../../constants/limits';
+import { REST } from '../../constants/modes';
 import { isActivity } from './segment';
+
+/** Reports whether a segment is long enough to be the first part of a split daily rest. */
+function isSplitPart(segment) {
+  return segment.end - segment.start >= SPLIT_REST_FIRST_PART_MS && segment.mode === REST;
+}
 
 function createShift(segments, startIndex, endIndex, now) {
   const shiftSegments = segments.slice(startIndex, endIndex);
@@ -8,6 +15,7 @@ function createShift(segments, startIndex, endIndex, now) {
     startIndex,
     start: segments[startIndex]?.start ?? now,
     segments: shiftSegments,
+    splitParts: shiftSegments.filter(isSplitPart),
     rest: segments[endIndex] ?? null,
     driveMs: first ? last.totalDriveMs - first.totalDriveMs + first.driveMs : 0,
     workMs: first ? last.totalWorkMs - first.totalWorkMs + first.workMs : 0,

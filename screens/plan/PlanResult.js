@@ -30,6 +30,7 @@ export default function PlanResult({ plan }) {
         <ErrorCard message={`Already over: ${formatList(excesses)}. Stop before you drive on.`} />
       )}
       <PlanSummaryCard
+        isEarlyRest={shownPlan === earlyRestPlan}
         plan={shownPlan}
         formatInstant={(instant) => formatRelativeTime(instant, now, timeZone)}
       />

@@ -57,3 +57,11 @@ test.each([
 
   expect(screen.getByRole('alert')).toHaveTextContent(expected);
 });
+
+test('a sooner plan that rests early can be chosen', async () => {
+  await openPlan('', '11');
+
+  await pressControl('switch', 'Get home 0:45 sooner');
+
+  expect(screen.getByText('Rest from 15:45')).toBeOnTheScreen();
+});

@@ -10,10 +10,24 @@ import { layout, spacing } from '../../styles/layout';
 import { formatDuration, insertNoBreakSpaces } from '../../utils/format';
 import { formatFailureReason, formatMargin } from './planText';
 
-export default function PlanSummaryCard({ plan: { failure, arriveAt, margin }, formatInstant }) {
-  const headline = failure
-    ? `Runs out at ${formatInstant(failure.at)}: `
-    : `Home at ${formatInstant(arriveAt)}`;
+function describeOutcome({ failure, arriveAt, margin }, isEarlyRest, formatInstant) {
+  if (!failure)
+    return { headline: `Home at ${formatInstant(arriveAt)}`, detail: formatMargin(margin) };
+  if (isEarlyRest) {
+    return {
+      headline: `Rest from ${formatInstant(failure.at)}`,
+      detail: `${formatDuration(failure.remainingMin)} of driving is left after it`,
+    };
+  }
+  return {
+    headline: `Runs out at ${formatInstant(failure.at)}: `,
+    detail: formatFailureReason(failure),
+  };
+}
+
+export default function PlanSummaryCard({ plan, isEarlyRest, formatInstant }) {
+  const { failure, arriveAt } = plan;
+  const { headline, detail } = describeOutcome(plan, isEarlyRest, formatInstant);
   return (
     <Card tone="feature" style={styles.card} testID="plan-summary">
       <View accessible style={[layout.row, styles.card]}>
@@ -23,9 +37,7 @@ export default function PlanSummaryCard({ plan: { failure, arriveAt, margin }, f
         />
         <View style={layout.fill}>
           <AppText variant="headline">{insertNoBreakSpaces(headline)}</AppText>
-          <HintText color={colors.featureText}>
-            {failure ? formatFailureReason(failure) : formatMargin(margin)}
-          </HintText>
+          <HintText color={colors.featureText}>{detail}</HintText>
         </View>
       </View>
       {failure && (
