@@ -77,7 +77,9 @@ export default function LogScreen({ navigation }) {
           onEndReachedThreshold={2}
           contentContainerStyle={styles.list}
           ListFooterComponent={
-            hasMore ? <LogReadStatus hasFailed={hasFailed} onRetry={retryRead} /> : null
+            hasMore || hasFailed ? (
+              <LogReadStatus hasFailed={hasFailed} onRetry={retryRead} />
+            ) : null
           }
         />
       )}
