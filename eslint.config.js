@@ -68,6 +68,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

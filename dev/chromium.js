@@ -7,9 +7,10 @@ export function getChromiumLaunchOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH and CHROMIUM_PATH is not set`,
     );
+  }
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }

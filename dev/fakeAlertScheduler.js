@@ -59,8 +59,9 @@ export function createFakeAlertScheduler({
     requestExactAlarms: () => grantPermission('exactAlarms'),
 
     async schedule(alert) {
-      if (state.switches.shouldThrow)
+      if (state.switches.shouldThrow) {
         throw new Error('schedule failed because shouldThrow is true');
+      }
       if (!state.switches.notifications) return null;
 
       const notification = { ...alert, id: `${alert.limitKey}-${alert.fireAt}` };

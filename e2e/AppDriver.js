@@ -86,8 +86,9 @@ export default class AppDriver {
   }
 
   async fillFields(textsByLabel) {
-    for (const [label, text] of Object.entries(textsByLabel))
+    for (const [label, text] of Object.entries(textsByLabel)) {
       await this.getControl('textbox', label).fill(text);
+    }
   }
 
   async pickDate(label, date) {

@@ -83,8 +83,9 @@ test('a driver who starts on Thursday, forgets taps and moves to a new phone', a
   const day = 'W0:30 D4:00 R1:00 D3:00 R15:30';
   await app.completeSetup({ time: '2027-01-07T12:00Z', lastButton: 'Enter week so far' });
   await app.fillFields({ 'Weekly rest start time': '1800', 'Weekly rest end time': '0600' });
-  for (const label of ['Mon 4 Jan', 'Tue 5 Jan', 'Wed 6 Jan'])
+  for (const label of ['Mon 4 Jan', 'Tue 5 Jan', 'Wed 6 Jan']) {
     await app.fillSheetDay(label, { Driving: '8', 'Other work': '1' });
+  }
   await app.fillSheetDay('Today', {
     Driving: '4.30',
     'Breaks so far': '045',

@@ -76,12 +76,13 @@ function listDayRows(day, period, timeZone) {
     .filter((item) => item.entry && Math.max(item.start, period.start) >= day.start)
     .map((item) => createEntryRow(item, period, timeZone));
   if (day.summary) rows.unshift(createSummaryRow(day.summary, timeZone));
-  if (day.leaveDay)
+  if (day.leaveDay) {
     rows.push({
       Record: 'Leave',
       Activity: 'Leave',
       'Leave credit minutes': day.leaveDay.creditMin,
     });
+  }
   return rows.map((row) => ({ Date: day.date, ...row }));
 }
 

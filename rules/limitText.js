@@ -10,8 +10,9 @@ const SHORTFALL_KEYS = ['dailyRest', 'workBreakTotal', 'weeklyRestPattern'];
 /** Returns "Break due in 15 min", "Break due now" or "Break overdue". */
 export function formatLimitStatus(limitKey, remainingMin) {
   const { subject, isStop } = LIMIT_LABELS[limitKey];
-  if (remainingMin > 0)
+  if (remainingMin > 0) {
     return `${subject} ${isStop ? 'due in' : 'in'} ${formatDurationWithUnits(remainingMin)}`;
+  }
   if (remainingMin === 0) return `${subject} ${isStop ? 'due now' : 'reached'}`;
   return `${subject} ${isStop ? 'overdue' : 'passed'}`;
 }
@@ -30,8 +31,9 @@ export function formatLimitDeadline(limitKey, dueAt, formatInstant) {
 
 /** Returns what clears the limit, such as "Take 30 min." */
 export function formatLimitRemedy({ limitKey, requiredRestMin, clearsAt }, formatInstant) {
-  if (!requiredRestMin)
+  if (!requiredRestMin) {
     return `You can start again from ${formatInstant(roundUpToMinute(clearsAt))}.`;
+  }
   const duration = formatDurationWithUnits(requiredRestMin);
   return LIMIT_LABELS[limitKey].isStop ? `Take ${duration}.` : `Then rest for ${duration}.`;
 }

@@ -68,8 +68,9 @@ export function createAlertScheduler() {
       // `granted` stays true when the user turns notifications off on Android. `status` does not.
       const { status, ios } = await Notifications.getPermissionsAsync();
       const isGranted = status === 'granted';
-      if (!isAndroid)
+      if (!isAndroid) {
         return { notifications: isGranted && ios.allowsSound !== false, exactAlarms: true };
+      }
       return {
         notifications: isGranted && (await isAlarmChannelAudible()),
         exactAlarms: await androidCountdown.hasExactAlarmPermission().catch(() => false),

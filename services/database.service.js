@@ -104,8 +104,9 @@ export function createDatabase(openConnection) {
       );
       let result = firstEntryStart;
       await runTransaction(async () => {
-        for (const table of Object.keys(added))
+        for (const table of Object.keys(added)) {
           await updateRecords(connection, table, removed[table], added[table]);
+        }
         if (affectsFirstEntry) result = await selectFirstEntryStart();
       });
       return result;

@@ -47,11 +47,12 @@ export function createLogSlice(dependencies) {
       const now = Math.max(requestedAt, getLogEnd(records.entries));
 
       const { change, error } = computeEdit({ ...records, entries, now, createId });
-      if (change)
+      if (change) {
         await commitChange(change, {
           isActivityChange,
           snackbar: { text, undoChange: invertChange(change) },
         });
+      }
       return { isSaved: Boolean(change), error };
     });
   }

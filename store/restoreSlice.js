@@ -92,8 +92,9 @@ export function createRestoreSlice({ set, get, services, enqueueWrite }) {
       const context = { ...backup, now: getCurrentTime(), createId };
       const { change, error } =
         finishedAt === null ? {} : splitEntry(context, openEntry, finishedAt, REST);
-      if (!error)
+      if (!error) {
         await enqueueWrite(() => writeBackup(change ? applyChange(backup, change) : backup));
+      }
       return { error };
     },
 

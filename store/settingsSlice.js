@@ -42,8 +42,9 @@ export function createSettingsSlice(dependencies) {
       runWrite(dependencies, () => {
         const previous = get().records.profile;
         const profile = { ...previous, ...fields };
-        if (isDomestic(profile) !== isDomestic(previous))
+        if (isDomestic(profile) !== isDomestic(previous)) {
           profile.ruleSetChangedAt = getCurrentTime();
+        }
         return writeProfile(profile);
       }),
 

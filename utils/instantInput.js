@@ -28,8 +28,9 @@ export function parseInstantInput(
       error: `There is no ${formatMinuteOfDay(minutes)} on ${formatDate(date)}: the clocks went forward.`,
     };
   }
-  if (originalInstant && instants.includes(getMinuteStart(originalInstant)))
+  if (originalInstant && instants.includes(getMinuteStart(originalInstant))) {
     return { instant: originalInstant };
+  }
 
   const laterInstants = instants.filter((instant) => instant > afterInstant);
   const candidates = laterInstants.length > 0 ? laterInstants : instants;

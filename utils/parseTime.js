@@ -32,8 +32,9 @@ export function parseDuration(typedText) {
     .trim()
     .toLowerCase()
     .replace(/\s*([^\d\s])\s*/g, '$1');
-  if (SEPARATED_PATTERN.test(text))
+  if (SEPARATED_PATTERN.test(text)) {
     return parseSeparated(text.match(SEPARATED_PATTERN), typedText.trim());
+  }
   if (DIGITS_PATTERN.test(text)) return combineParts(...text.match(DIGITS_PATTERN).slice(1));
   if (HOURS_PATTERN.test(text)) return parseHours(text.match(HOURS_PATTERN));
   if (MINUTES_PATTERN.test(text)) return { minutes: parseInt(text, 10) };

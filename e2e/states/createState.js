@@ -6,11 +6,12 @@ import { SAMPLE_LOGS } from '../../dev/sampleLogs';
  */
 export function createState(sample, ...steps) {
   return async (app) => {
-    if (sample === null)
+    if (sample === null) {
       await app.openFreshInstall('2027-01-13T13:55Z', { notifications: false, exactAlarms: false });
-    else await app.openSample(SAMPLE_LOGS[sample] ?? sample);
-    for (const step of steps)
+    } else await app.openSample(SAMPLE_LOGS[sample] ?? sample);
+    for (const step of steps) {
       await (typeof step === 'function' ? step(app) : app.pressButtons(step));
+    }
   };
 }
 

@@ -18,14 +18,17 @@ function findEntryProblem({ entries, profile }, now) {
     const describeProblem = (problem) =>
       `The entry from ${formatDateTime(entry.start, profile.timeZone)} ${problem}.`;
     const next = entries[index + 1];
-    if (entry.end === null && next)
+    if (entry.end === null && next) {
       return describeProblem('has no end, but later entries follow it');
-    if (entry.end !== null && entry.end <= entry.start)
+    }
+    if (entry.end !== null && entry.end <= entry.start) {
       return describeProblem('does not end after it starts');
+    }
     if (next && hasOverlap(entry, next)) return describeProblem('overlaps the next one');
     // The clocks of two phones can differ by a little.
-    if ((entry.end ?? entry.start) > now + HOUR_MS)
+    if ((entry.end ?? entry.start) > now + HOUR_MS) {
       return describeProblem('is in the future. Check this phone’s date');
+    }
   }
   return null;
 }
@@ -46,8 +49,9 @@ function findSummaryProblem({ summaries, entries, profile }) {
 
 /** `backup.entries` must be sorted by `start`. */
 export function findBackupProblem(backup, now) {
-  if (!isValidTimeZone(backup.profile.timeZone))
+  if (!isValidTimeZone(backup.profile.timeZone)) {
     return 'This phone does not know the backup’s home time zone.';
+  }
   return (
     findDuplicate(backup.entries, 'id', 'entries') ??
     findDuplicate(backup.summaries, 'id', 'day totals') ??

@@ -33,10 +33,12 @@ function describeIssue({ path, ...issue }) {
 /** Returns `{ backup }` with sorted collections, or `{ error: { title, cause } }`. */
 export function parseBackup(text, now) {
   const json = parseJson(text);
-  if (json === undefined)
+  if (json === undefined) {
     return createUnreadableResult('The file is damaged or is not a JSON file.');
-  if (json?.schemaVersion === undefined)
+  }
+  if (json?.schemaVersion === undefined) {
     return createUnreadableResult('This is not a Hourhaul backup.');
+  }
   if (json.schemaVersion > BACKUP_SCHEMA_VERSION) {
     const cause = 'Update Hourhaul on this phone, then restore again. Nothing changed.';
     return { error: { title: 'Backup is from a newer version', cause } };

@@ -10,8 +10,9 @@ function createMilestoneNotice(milestone, evaluation, createFormatter) {
   const isBreak = type === 'break';
   const sentences = [`You have had ${formatDurationWithUnits(durationMin)}.`];
   if (isBreak) sentences.push(`You can drive for ${formatDurationWithUnits(driveMin)}.`);
-  if (validUntil)
+  if (validUntil) {
     sentences.push(`It pays what you owe if it ends before ${createFormatter(at)(validUntil)}.`);
+  }
   if (at < evaluation.driveAvailableAt) {
     sentences.push(
       `No driving until ${createFormatter(at)(roundUpToMinute(evaluation.driveAvailableAt))}.`,

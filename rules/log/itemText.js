@@ -9,8 +9,9 @@ import { GAP, SUMMARY } from '../timeline/segment';
 /** Returns the name of an item of `describeLog`: "Driving", "Reduced daily rest" and so on. */
 export function getItemLabel(item) {
   if (item.mode === SUMMARY) return 'Day totals';
-  if (item.mode === GAP)
+  if (item.mode === GAP) {
     return getDurationMs(item) >= REDUCED_DAILY_REST_MS ? 'Assumed rest' : 'Not recorded';
+  }
   if (item.mode !== REST) return MODE_LABELS[item.mode];
 
   // An open rest of over 3 h usually goes on to become the daily rest.

@@ -39,8 +39,9 @@ export function classifyRestSegment(ledger, segment) {
   const { records } = ledger;
   const record =
     records[findPartitionIndex(records, ({ rest }) => !rest || rest.end > segment.start)];
-  if (record.rest !== segment)
+  if (record.rest !== segment) {
     return { restType: getBreakType(record.shift, segment), compensationMin: 0 };
+  }
 
   const compensationMs = sumBy(record.paidDebts, (debt) => debt.owedMs);
   return {

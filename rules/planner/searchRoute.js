@@ -82,8 +82,9 @@ export function searchRoute(departureState, totalDriveMs, strategy, arrivalBound
     for (const pause of listPauses(state, strategy)) {
       const { now, openRest } = pause.state.timeline;
       if (now + driveNeededMs >= (bestLegs?.at(-1).end ?? arrivalBound)) return;
-      if (openRest?.isShiftEnd && !registerShiftStart(shiftStarts, pause.state, driveNeededMs))
+      if (openRest?.isShiftEnd && !registerShiftStart(shiftStarts, pause.state, driveNeededMs)) {
         continue;
+      }
 
       const legs = [
         ...earlierLegs,

@@ -60,8 +60,9 @@ function endExpiredSummaryShift(segment, index, segments) {
     !segment.summary ||
     untimed.mode !== UNTIMED ||
     getDurationMs(untimed) < REDUCED_DAILY_REST_MS
-  )
+  ) {
     return;
+  }
 
   const boundary = segments
     .slice(index + 1)

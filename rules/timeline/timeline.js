@@ -100,8 +100,9 @@ export function extendTimeline(timeline, mode, end) {
   const segments = timeline.segments.slice();
   appendSegment(segments, mode, timeline.now, end);
   const records = { ...timeline, segments };
-  if (timeline.shifts.length < 2)
+  if (timeline.shifts.length < 2) {
     return createTimelineFromIndex(records, timeline.historyIndex, end);
+  }
 
   // The last segment belongs to the current shift or ends the previous one.
   const changedShifts = groupShifts(segments, timeline.shifts.at(-2).startIndex, end);

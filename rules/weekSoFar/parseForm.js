@@ -17,8 +17,9 @@ function parseWeeklyRest({ start, end, isOpen }, timeZone) {
   if (!isOpen && `${start.time}${end.time}`.trim() === '') return {};
   const parsedStart = parseInstantInput(start, timeZone);
   const parsedEnd = isOpen ? { instant: null } : parseInstantInput(end, timeZone);
-  if (parsedStart.error)
+  if (parsedStart.error) {
     return { error: { date: null, field: 'start', message: parsedStart.error } };
+  }
   if (parsedEnd.error) return { error: { date: null, field: 'end', message: parsedEnd.error } };
   return { interval: { start: parsedStart.instant, end: parsedEnd.instant } };
 }
@@ -28,8 +29,9 @@ export function parseDay(day, timeZone) {
   const { date, isLeave } = day;
   const totals = TOTAL_FIELDS.map((field) => ({ field, ...parseOptionalDuration(day[field]) }));
   const invalidTotal = totals.find(({ error }) => error);
-  if (invalidTotal)
+  if (invalidTotal) {
     return { error: { date, field: invalidTotal.field, message: invalidTotal.error } };
+  }
 
   const [driveMin, workMin, availMin] = totals.map(({ minutes }) => minutes ?? 0);
   const summary = {

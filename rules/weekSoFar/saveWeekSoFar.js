@@ -87,8 +87,9 @@ export function saveWeekSoFar(context, values) {
   const createRest = (interval) =>
     createEntry(context, { ...interval, mode: REST, source: ENTRY_SOURCES.SUMMARY });
   const rests = shifts.filter(({ rest }) => rest).map(({ rest }) => createRest(rest));
-  if (weeklyRest)
+  if (weeklyRest) {
     rests.push(createRest({ ...weeklyRest, id: WEEKLY_REST_ID_PREFIX + context.createId() }));
+  }
 
   const summaries = [
     ...shifts.map(({ summary }) => summary),

@@ -27,11 +27,13 @@ function findShiftProblem(context, shift, { weeklyRest, otherEntries }) {
   if (shift.start > now) return `${start} is in the future.`;
   if (getDurationMs(shift) > DAY_MS) return `${hours} is more than fits in a day.`;
   if (weeklyRest && hasOverlap(shift, weeklyRest)) return `${hours} clashes with the weekly rest.`;
-  if (clashingEntry)
+  if (clashingEntry) {
     return `${hours} clashes with ${formatEntry(context, clashingEntry)} in your log.`;
+  }
   if (shift.end > now) return `${hours} is more than fits before now.`;
-  if (shift.end > (shift.nextStart ?? now))
+  if (shift.end > (shift.nextStart ?? now)) {
     return `${hours} is more than fits before the next shift.`;
+  }
   return null;
 }
 

@@ -120,7 +120,8 @@ export function getAverageWorkCountdown(timeline) {
 
 export function findAverageWorkInfringements(timeline) {
   const periods = [measurePeriod(timeline, timeline.shifts[0].start)];
-  while (periods.at(-1).end <= timeline.now)
+  while (periods.at(-1).end <= timeline.now) {
     periods.push(measurePeriod(timeline, periods.at(-1).end));
+  }
   return listUsageInfringements('averageWork', periods);
 }

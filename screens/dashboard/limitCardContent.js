@@ -22,8 +22,9 @@ function formatAdvice(countdown, formatInstant) {
   if (extensionDueAt) return `Driving after ${formatInstant(extensionDueAt)} uses a 10h day.`;
 
   const remedy = formatLimitRemedy(countdown, formatInstant);
-  if (regularStartAt)
+  if (regularStartAt) {
     return `${remedy} Stopping after ${formatInstant(regularStartAt)} uses a reduced rest.`;
+  }
   return firstPartAt
     ? `${remedy} You had the first part at ${formatInstant(firstPartAt)}.`
     : remedy;
@@ -59,13 +60,15 @@ function describePausedText(countdown, formatInstant) {
       body: `You stopped ${timing}. ${formatDuration(restNeededMin)} is still to take.`,
     };
   }
-  if (remainingMin <= 0)
+  if (remainingMin <= 0) {
     return {
       title: formatLimitStatus(limitKey, remainingMin),
       body: `Resting clears it at ${clearTime}.`,
     };
-  if (latestStartAt && hasStarted)
+  }
+  if (latestStartAt && hasStarted) {
     return { title: formatLimitDeadline(limitKey, latestStartAt, formatInstant), body: remedy };
+  }
   return { title: 'Not counting now', body: 'Your current mode does not use up this limit.' };
 }
 

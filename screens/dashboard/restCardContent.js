@@ -36,8 +36,9 @@ function formatMilestone({ type, durationMin, at }, formatInstant) {
 }
 
 function formatWaitReason({ restMilestones, blockingLimitKey }, milestone, formatInstant) {
-  if (!milestone)
+  if (!milestone) {
     return `Waiting for your ${LIMIT_LABELS[blockingLimitKey].subject.toLowerCase()} to clear.`;
+  }
   const summary = `That makes ${formatDurationWithUnits(milestone.durationMin)} of rest.`;
   const regular = restMilestones.find(({ type }) => type === REGULAR_TYPES[milestone.type]);
   return regular
@@ -54,18 +55,20 @@ function describeRestText(evaluation, milestone, formatInstant) {
       body: formatWaitReason(evaluation, milestone, formatInstant),
     };
   }
-  if (milestone)
+  if (milestone) {
     return { title: 'You can drive now', body: formatMilestone(milestone, formatInstant) };
+  }
   return { title: 'Fully rested', body: `${formatDrivingLeft(evaluation)}.` };
 }
 
 function describeDomesticRest(evaluation, { hasStarted, clearsAt }, formatInstant) {
-  if (!hasStarted)
+  if (!hasStarted) {
     return {
       targetAt: null,
       title: 'Ready for a new day',
       body: 'Your next 24-hour day starts with your first duty.',
     };
+  }
   const isBlocked = evaluation.driveAvailableAt > evaluation.now;
   return {
     targetAt: clearsAt,

@@ -18,8 +18,9 @@ function formatTitle({ isCoveredByOpenRest, isOverdue, deadline }, timeZone) {
 }
 
 export default function DebtDetails({ evaluation: { compensationDebts, now }, timeZone }) {
-  if (compensationDebts.length === 0)
+  if (compensationDebts.length === 0) {
     return <Notice icon="checkmark-circle" text="You owe no compensation." />;
+  }
 
   const renderOption = (label, { restMin, latestStartAt }) => (
     <ListRow

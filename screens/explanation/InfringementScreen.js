@@ -16,8 +16,9 @@ import RuleSection, { getRule } from './RuleSection';
 
 /** Returns how far before an infringement its causes can lie. */
 function getLookbackMs(limitKey) {
-  if (['fortnightDriving', 'weeklyRestPattern', 'compensation'].includes(limitKey))
+  if (['fortnightDriving', 'weeklyRestPattern', 'compensation'].includes(limitKey)) {
     return 2 * WEEK_MS;
+  }
   return ['weeklyDriving', 'weeklyWork', 'weeklyRest', 'averageWork'].includes(limitKey)
     ? WEEK_MS
     : MAX_SHIFT_MS;

@@ -10,8 +10,9 @@ import AllowanceSummary from './AllowanceSummary';
 
 function formatReason({ shiftStart, start, end, hasCompensation }) {
   if (hasCompensation) return 'Part of it paid compensation';
-  if (start - shiftStart > DAY_MS - REGULAR_DAILY_REST_MS)
+  if (start - shiftStart > DAY_MS - REGULAR_DAILY_REST_MS) {
     return `The shift lasted ${formatDuration(ceilToMinutes(start - shiftStart))}`;
+  }
   const isShort = end - start >= REDUCED_DAILY_REST_MS && end - start < REGULAR_DAILY_REST_MS;
   return isShort
     ? `The rest lasted ${formatDuration(floorToMinutes(end - start))}`

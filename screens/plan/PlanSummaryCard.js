@@ -11,8 +11,9 @@ import { formatDuration, insertNoBreakSpaces } from '../../utils/format';
 import { formatFailureReason, formatMargin } from './planText';
 
 function describeOutcome({ failure, arriveAt, margin }, isEarlyRest, formatInstant) {
-  if (!failure)
+  if (!failure) {
     return { headline: `Home at ${formatInstant(arriveAt)}`, detail: formatMargin(margin) };
+  }
   if (isEarlyRest) {
     return {
       headline: `Rest from ${formatInstant(failure.at)}`,

@@ -27,7 +27,8 @@ export function parsePlanForm({ driveNeeded, departure }, now, timeZone) {
     ? parseInstantInput(departure, timeZone, { afterInstant: now })
     : { instant: now };
   if (error) return createError('departure', error);
-  if (instant < getMinuteStart(now))
+  if (instant < getMinuteStart(now)) {
     return createError('departure', 'That time has passed. Choose a later one, or Leave now.');
+  }
   return { request: { driveNeededMin: minutes, departAt: instant } };
 }

@@ -17,8 +17,9 @@ function formatStepDuration({ start, end }) {
 }
 
 function formatDriveDetail({ limitKey, isExtension, remainingExtensionCount }) {
-  if (isExtension)
+  if (isExtension) {
     return remainingExtensionCount === 0 ? 'Uses your last 10h day this week' : 'Uses a 10h day';
+  }
   if (!limitKey) return 'The last stretch';
   const isDeadline = LIMIT_LABELS[limitKey].isStop && limitKey !== 'continuousDriving';
   return isDeadline
@@ -36,8 +37,9 @@ function formatRestDetail({
 }) {
   if (compensationMin > 0) return `Pays ${formatDuration(compensationMin)} of compensation`;
   if (newDebt) return `You will owe ${formatDuration(newDebt.owedMin)}`;
-  if (restType === 'reducedDailyRest')
+  if (restType === 'reducedDailyRest') {
     return `${formatCount(remainingReducedRestCount, 'reduced rest')} left after this`;
+  }
   if (isContinuation) return 'Finish the one you are on';
   if (restType === 'breakSecondPart') return 'Completes your split break';
   return `For your ${getLimitName(limitKey)}`;

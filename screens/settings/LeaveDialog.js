@@ -20,8 +20,9 @@ function parseLeaveForm({ range, credit, hasWeekends }) {
   const { minutes: creditMin, error } = parseDuration(credit);
   if (error) return { error };
   if (creditMin > MINUTES_PER_DAY) return { error: 'A day cannot be credited more than 24:00.' };
-  if (countDaysBetween(range.fromDate, range.toDate) >= MAX_RANGE_DAY_COUNT)
+  if (countDaysBetween(range.fromDate, range.toDate) >= MAX_RANGE_DAY_COUNT) {
     return { error: 'Add up to a year at a time.' };
+  }
 
   const isSingleDay = range.fromDate === range.toDate;
   const dates = listDates(range.fromDate, range.toDate).filter(
