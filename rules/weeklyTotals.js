@@ -38,7 +38,7 @@ export function listWeeklyTotalCountdowns(timeline) {
     return createUsageCountdown(
       limitKey,
       { timeline, counter, usage, reset },
-      { clearsAt: week.end },
+      { clearsAt: week.end, weekEnd: week.end },
     );
   });
 }

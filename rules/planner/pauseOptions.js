@@ -34,7 +34,7 @@ function listSplitRestOptions({ timeline }) {
 function listLongerRestOptions(state, strategy) {
   const { now, restStart } = state.timeline;
   const weeklyRest = findCountdown(state, 'weeklyRest');
-  const weekEnd = findCountdown(state, 'weeklyDriving').clearsAt;
+  const { weekEnd } = findCountdown(state, 'weeklyDriving');
   const options = listCompensationLimits(state, strategy).filter(
     ({ dueAt }) => dueAt < now + WEEK_MS,
   );

@@ -27,7 +27,7 @@ export default function BreakProgress({ takenMin, requiredMin }) {
         )}
         <View style={[layout.row, styles.part, styles.required]}>
           <AppText variant="strong" color={colors.success}>
-            {requiredMin} min still to take
+            {formatDurationWithUnits(requiredMin)} still to take
           </AppText>
         </View>
       </View>

@@ -4,7 +4,7 @@ import { formatDateTime, formatDuration } from '../../utils/format';
 import AllowanceSummary from './AllowanceSummary';
 
 export default function ExtensionDetails({ evaluation, timeZone }) {
-  const weekEnd = findCountdown(evaluation, 'weeklyDriving').clearsAt;
+  const { weekEnd } = findCountdown(evaluation, 'weeklyDriving');
   return (
     <AllowanceSummary
       remainingCount={evaluation.remainingExtensionCount}

@@ -29,7 +29,7 @@ function describeCountdown(countdown, now, timeZone) {
     return {
       ...pausedContent,
       title: `${formatDuration(remainingMin)} left this week`,
-      body: `The next week starts ${formatInstant(countdown.clearsAt)}.`,
+      body: `The next week starts ${formatInstant(countdown.weekEnd)}.`,
     };
   }
   return dueAt === null
