@@ -12,7 +12,7 @@ export default function Touchable({ style, isDisabled = false, ...props }) {
         styles.base,
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDisabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />
