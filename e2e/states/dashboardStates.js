@@ -1,5 +1,6 @@
 import { WORK } from '../../constants/modes';
 import { HOUR_MS } from '../../constants/time';
+import { buildSummary } from '../../dev/testing/buildRuleInput';
 import { createState, waitForText } from './createState';
 
 const HOLIDAY = { log: 'R48:00 W1:00 D4:00 R235:00 W0:10' };
@@ -29,6 +30,11 @@ export const DASHBOARD_STATES = {
     app.callControl('setSwitches', { exactAlarms: false }),
   ),
   'dashboard-forgotten-tap': createState('Forgotten tap'),
+  'dashboard-summary-shift': createState({
+    start: '2027-01-05T05:00Z',
+    log: 'D0:10',
+    summaries: [buildSummary('2027-01-04', { driveMin: 240 })],
+  }),
   'dashboard-leave-prompt': createState(HOLIDAY),
   'dashboard-clock-behind': createState('Mid-shift', (app) =>
     app.callControl('advanceClock', -5 * HOUR_MS),
@@ -45,6 +51,14 @@ export const DASHBOARD_STATES = {
   'explanation-weekly-rest': createState('Mid-shift', /^Weekly rest/, waitForText('What counted')),
   'explanation-fortnight': createState('Mid-shift', /^Fortnight driving/, /^Tue 5 Jan/),
   'explanation-average': createState('Mid-shift', /^48-hour average/),
+  'explanation-break-as-weekly-rest': createState(
+    { log: 'R45:00 5x(W5:00 R19:00) W5:00 R14:00 D1:00' },
+    /^Continuous driving/,
+    waitForText('What counted'),
+  ),
+  'explanation-work-break': createState('Mid-shift', /^Work.* break/, waitForText('What counted')),
+  'explanation-extensions': createState('Mid-shift', /^10h days left/),
+  'explanation-van-mode': createState({ log: 'D1:00', profile: { vanMode: true } }, 'Van mode'),
   'explanation-reductions': createState('Mid-shift', /^9h rests left/),
   'explanation-compensation': createState('Mid-shift', /^Owe/),
   'explanation-infringement': createState(

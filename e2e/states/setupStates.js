@@ -8,6 +8,13 @@ async function pickOwnBackup(app) {
   await app.getButton('Restore').waitFor();
 }
 
+/** Drops the messages to SQLite's worker, so that the next query stays pending. */
+function suspendDatabase(app) {
+  return app.page.evaluate(() => {
+    Worker.prototype.postMessage = () => {};
+  });
+}
+
 const LEAVE_SAMPLE = { log: 'R48:00', leave: buildLeaveDays('2026-12-29', '2027-01-01') };
 
 export const SETUP_STATES = {
@@ -73,6 +80,22 @@ export const SETUP_STATES = {
     'Export',
     (app) => app.pickBackup('{'),
     waitForText('unreadable'),
+  ),
+  'export-busy': createState(
+    'Mid-shift',
+    'Export',
+    waitForText('17 Dec'),
+    suspendDatabase,
+    'Share CSV',
+  ),
+  'restore-progress': createState(
+    'Mid-shift',
+    'Export',
+    pickOwnBackup,
+    'Restore',
+    suspendDatabase,
+    'Save and restore',
+    waitForText('Keep the app open'),
   ),
   'settings-top': createState(
     'Mid-shift',
