@@ -6,7 +6,7 @@ import { GAP, SUMMARY } from '../rules/timeline/segment';
 import { colors, MODE_COLORS } from '../styles/colors';
 import HintText from './HintText';
 
-export const STRIP_HEIGHT = 34;
+const STRIP_HEIGHT = 34;
 const LABEL_WIDTH = 44;
 
 const OUTLINE_PROPS = { strokeWidth: 1, strokeDasharray: '3 3' };

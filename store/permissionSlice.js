@@ -8,7 +8,7 @@ export function createPermissionSlice({ set, get, services }) {
 
   async function refreshPermissions(requestPermission) {
     try {
-      await requestPermission?.();
+      await requestPermission();
       set({ permissions: await alertScheduler.permissions() });
     } catch (error) {
       console.warn('The permission request failed', error);

@@ -15,6 +15,7 @@ export function createSettingsSlice(dependencies) {
     const records = {
       summaries: [],
       leave: [],
+      firstEntryStart: null,
       firstRecordAt: null,
       ...get().records,
       profile,

@@ -52,8 +52,8 @@ export function formatDateWithYear(date) {
 }
 
 /** Formats an instant as "Sat 9 Jan, 18:00". */
-export function formatDateTime(instant, timeZone) {
-  return `${formatDate(getLocalDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
+export function formatDateTime(instant, timeZone, formatDatePart = formatDate) {
+  return `${formatDatePart(getLocalDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
 }
 
 /**

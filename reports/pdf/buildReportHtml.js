@@ -4,11 +4,10 @@ import { formatRuleSet } from '../../rules/ruleSet';
 import {
   formatCount,
   formatDateRange,
+  formatDateTime,
   formatDateWithYear,
   formatDuration,
-  formatTime,
 } from '../../utils/format';
-import { getLocalDate } from '../../utils/timeZone';
 import { renderDayTable } from './dayTable';
 import { html } from './html';
 import { STYLESHEET } from './stylesheet';
@@ -21,7 +20,7 @@ import {
 
 function renderHeader({ log, profile, now }) {
   const period = formatDateRange(log.days[0].date, log.days.at(-1).date, formatDateWithYear);
-  const createdAt = `${formatDateWithYear(getLocalDate(now, profile.timeZone))}, ${formatTime(now, profile.timeZone)}`;
+  const createdAt = formatDateTime(now, profile.timeZone, formatDateWithYear);
   const totals = MODES.map(
     (mode) => html`<div>${MODE_LABELS[mode]}<b>${formatDuration(log.totals[mode])}</b></div>`,
   );

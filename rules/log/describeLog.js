@@ -10,14 +10,11 @@ import {
   sliceOverlapping,
 } from '../../utils/duration';
 import { getDayStart } from '../../utils/timeZone';
-import { findTimelineInfringements } from '../findInfringements';
+import { analyzeLog } from '../findInfringements';
 import { listWeeklyRestRecords } from '../rest/compensation';
-import { buildRestLedger } from '../rest/restLedger';
-import { isDomestic } from '../ruleSet';
 import { hasHours } from '../timeline/daySummary';
 import { listFixedWeeks } from '../timeline/fixedWeek';
 import { GAP, isActivity, SUMMARY, UNTIMED } from '../timeline/segment';
-import { buildFullTimeline } from '../timeline/timeline';
 import { measureWeeklyTotal } from '../weeklyTotals';
 import { getAverageWorkAt } from '../workingTime/averageWork';
 import { classifyRestSegment } from './restLabels';
@@ -92,14 +89,12 @@ function describeWeek(timeline, week) {
  */
 export function describeLog(input) {
   const { profile, entries, summaries, fromDate, toDate } = input;
-  const timeline = buildFullTimeline(input);
-  const ledger = isDomestic(profile) ? null : buildRestLedger(timeline);
+  const { timeline, ledger, infringements } = analyzeLog(input);
   const period = {
     start: getDayStart(fromDate, profile.timeZone),
     end: getDayInterval(toDate, profile.timeZone).end,
   };
   const items = listItems(timeline, ledger, entries, period);
-  const infringements = findTimelineInfringements(timeline);
   const shifts = listShifts(timeline);
 
   const days = listDates(fromDate, toDate).map((date) => {

@@ -13,12 +13,12 @@ import { listCompensationLimits } from './plannerLimits';
 
 function listBreakOptions(state) {
   const { timeline } = state;
+  if (timeline.currentShift.workMs === 0) return [];
   const driving = findCountdown(state, 'continuousDriving');
   const workOptions = listWorkBreakLimits(timeline).map(({ requiredBreakMs }) => ({
     limitKey: 'workBreak',
     clearsAt: timeline.restStart + requiredBreakMs,
   }));
-  if (timeline.currentShift.workMs === 0) return [];
   if (driving.remainingMs === CONTINUOUS_DRIVING_LIMIT_MS) return workOptions;
   const firstPart = { ...driving, clearsAt: timeline.restStart + BREAK_FIRST_PART_MS };
   return [driving, firstPart, ...workOptions];

@@ -98,7 +98,6 @@ export function getDailyRestCountdown(timeline, ledger) {
         : null,
       requiredRestMin: ceilToMinutes(isRestIncomplete ? requiredRestMs : getDailyBaseMs(period)),
       restNeededMin: isRestIncomplete ? ceilToMinutes(clearsAt - now) : null,
-      hasSplitPart: period.hasSplitPart,
       hasStarted: isRestIncomplete || timeline.currentShift.segments.length > 0,
     },
   );

@@ -63,7 +63,6 @@ function getPendingCountdown(timeline, night, fields) {
       dueAt: isRunning ? now + remainingMs : null,
       countedFrom: shift.start,
       clearsAt: Math.min(fields.clearsAt, night.end),
-      hasNightWork: false,
     },
   );
 }
@@ -79,8 +78,7 @@ export function getNightWorkCountdown(timeline, { latestRestStartAt, requiredRes
   };
   const usage = measureNightShift(timeline, shift);
   if (usage) {
-    const measurement = { timeline, counter: WORK_COUNTER, usage };
-    return createUsageCountdown('nightWork', measurement, { ...fields, hasNightWork: true });
+    return createUsageCountdown('nightWork', { timeline, counter: WORK_COUNTER, usage }, fields);
   }
   const night = getUpcomingNight(now, profile.timeZone);
   return latestRestStartAt > night.start ? getPendingCountdown(timeline, night, fields) : null;

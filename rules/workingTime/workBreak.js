@@ -79,7 +79,6 @@ export function getWorkBreakCountdown(timeline) {
     {
       clearsAt: timeline.restStart + requiredBreakMs,
       requiredRestMin: ceilToMinutes(requiredBreakMs),
-      shiftWorkMin: floorToMinutes(timeline.currentShift.workMs),
       shiftBreakMin: floorToMinutes(measureBreaks(timeline.currentShift).totalBreakMs),
     },
   );

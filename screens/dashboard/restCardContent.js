@@ -82,7 +82,7 @@ function describeDomesticRest(evaluation, { hasStarted, clearsAt }, formatInstan
 /** While driving is unlawful, the ring counts to the instant at which it becomes lawful. */
 function describeEuropeanRest(evaluation, formatInstant) {
   const { now, driveAvailableAt, restMilestones } = evaluation;
-  const next = restMilestones.find(({ at }) => at > now && at >= driveAvailableAt);
+  const next = restMilestones.find(({ at }) => at >= driveAvailableAt);
   const isWaitingForReset =
     driveAvailableAt > now && next?.type !== 'break' && next?.at !== driveAvailableAt;
   const milestone = isWaitingForReset ? undefined : next;

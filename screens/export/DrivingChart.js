@@ -24,7 +24,7 @@ export default function DrivingChart({ log: { days, totals } }) {
   const slotPercentage = 100 / days.length;
 
   return (
-    <Card tone="feature" testID="export-summary">
+    <Card tone="feature">
       <View style={layout.baselineRow}>
         <AppText variant="section" style={styles.period}>
           {formatDateRange(days[0].date, days.at(-1).date)}

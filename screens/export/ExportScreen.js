@@ -11,8 +11,7 @@ import SegmentedControl from '../../components/SegmentedControl';
 import { useActions, useAppState, useProfile, useToday } from '../../context/AppContext';
 import { useLog } from '../../hooks/useLog';
 import { addDays, countDaysBetween } from '../../utils/calendarDate';
-import { formatDateWithYear, formatTime } from '../../utils/format';
-import { getLocalDate } from '../../utils/timeZone';
+import { formatDateTime, formatDateWithYear } from '../../utils/format';
 import DriverNameRow from './DriverNameRow';
 import DrivingChart from './DrivingChart';
 
@@ -118,7 +117,7 @@ export default function ExportScreen() {
         icon: 'archive-outline',
         label: 'Share backup file',
         detail: lastBackupAt
-          ? `Last made ${formatDateWithYear(getLocalDate(lastBackupAt, timeZone))}, ${formatTime(lastBackupAt, timeZone)}`
+          ? `Last made ${formatDateTime(lastBackupAt, timeZone, formatDateWithYear)}`
           : 'No backup made yet',
         runTask: shareBackup,
       })}

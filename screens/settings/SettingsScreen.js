@@ -17,7 +17,7 @@ import WeekStartRow from './WeekStartRow';
 
 export default function SettingsScreen({ navigation }) {
   const profile = useProfile();
-  const leaveDayCount = useAppState((state) => listLeaveDays(state.records).length);
+  const records = useAppState((state) => state.records);
   const { updateProfile } = useActions();
   const rowProps = { profile, onChange: updateProfile };
 
@@ -47,7 +47,7 @@ export default function SettingsScreen({ navigation }) {
         <ListRow
           icon="sunny-outline"
           label="Leave days"
-          value={String(leaveDayCount)}
+          value={String(listLeaveDays(records).length)}
           onPress={() => navigation.navigate('Leave')}
         />
         {!isDomestic(profile) && <NightWorkRow {...rowProps} />}
